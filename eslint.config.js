@@ -1,0 +1,92 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+const TESTS = ['**/__tests__/**', 'test-support/**', 'e2e/**'];
+
+const onlyInInfrastructure = {
+  group: [
+    'axios',
+    '@sentry/*',
+    '@react-native-async-storage/*',
+    'expo-secure-store',
+  ],
+  message: 'Only src/infrastructure talks to the network, storage and Sentry.',
+};
+const noNode = { group: ['node:*'], message: 'The app does not run on Node.' };
+
+/** Forbids a folder to import from the folders named. */
+const zone = (target, ...from) => ({ target, from });
+const packages = (files, ...patterns) => ({
+  files,
+  ignores: TESTS,
+  rules: { 'no-restricted-imports': ['error', { patterns }] },
+});
+
+module.exports = defineConfig([
+  { ignores: ['dist', '.expo', 'coverage', 'android', 'ios'] },
+  expo,
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            zone(
+              'src/domain',
+              'src/ui',
+              'src/infrastructure',
+              'src/components',
+              'src/app',
+            ),
+            zone(
+              'src/ui',
+              'src/domain',
+              'src/infrastructure',
+              'src/components',
+              'src/app',
+            ),
+            zone('src/infrastructure', 'src/ui', 'src/components', 'src/app'),
+            zone('src/components', 'src/app'),
+            zone('src', 'server', 'test-support'),
+            zone(
+              'server',
+              'src/ui',
+              'src/infrastructure',
+              'src/components',
+              'src/app',
+              'test-support',
+            ),
+          ],
+        },
+      ],
+    },
+  },
+  packages(['src/**'], onlyInInfrastructure, noNode),
+  packages(['src/infrastructure/**'], noNode),
+  packages(['src/domain/**'], {
+    regex: '^(?!\\.|zod$)',
+    message: 'The domain imports only zod and itself.',
+  }),
+  {
+    files: [...TESTS, '*.js', 'scripts/**'],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+  },
+  // A mock's factory cannot use imports.
+  { files: TESTS, rules: { '@typescript-eslint/no-require-imports': 'off' } },
+]);

@@ -1,0 +1,48 @@
+const moduleNameMapper = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^@test/(.*)$': '<rootDir>/test-support/$1',
+};
+
+/** Packages that ship only as ES modules, which Jest 29 must have translated. */
+const ES_MODULES = [
+  'fastify-type-provider-zod',
+  'nodemailer',
+  'smtp-server',
+  '@streamparser',
+];
+
+const onNode = (displayName, testMatch) => ({
+  displayName,
+  testMatch,
+  moduleNameMapper,
+  transform: { '\\.(ts|m?js)$': '<rootDir>/test-support/esbuild-transform.js' },
+  transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES.join('|')})`],
+  setupFilesAfterEnv: ['<rootDir>/test-support/server/setup.ts'],
+});
+
+const onPhone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/src/!(domain)/**/__tests__/*.test.ts?(x)'],
+  moduleNameMapper: {
+    ...moduleNameMapper,
+    '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
+  },
+  transformIgnorePatterns: [
+    '/node_modules/(?!react-native|@react-native|expo|@expo|@sentry|@shopify/flash-list|standard-navigation|@freakycoder)',
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/test-support/app/setup.tsx'],
+});
+
+module.exports = {
+  testTimeout: 90_000,
+  globalSetup: '<rootDir>/test-support/bundle-test-server.js',
+  projects: [
+    onNode('server', ['<rootDir>/{server,src/domain}/**/__tests__/*.test.ts']),
+    onPhone('ios'),
+    onPhone('android'),
+    onNode('browser', ['<rootDir>/e2e/*.test.ts']),
+  ],
+};
