@@ -1,0 +1,31 @@
+import type { Reading } from '../shared/reading';
+
+/** Reads a National Drug Code as its 11 billing digits. */
+export function readNdc(text: string): Reading<string> {
+  const trimmed = text.trim();
+  const parts = /^(\d{4,5})[- ](\d{3,4})[- ](\d{1,2})$/.exec(trimmed);
+  if (parts) {
+    const [, labeler = '', product = '', pack = ''] = parts;
+    return {
+      value:
+        labeler.padStart(5, '0') +
+        product.padStart(4, '0') +
+        pack.padStart(2, '0'),
+    };
+  }
+  if (/^\d{10}$/.test(trimmed)) {
+    return {
+      problem:
+        'A 10-digit NDC can be padded in three ways. Write it with its hyphens, or as 11 digits.',
+    };
+  }
+  // A spreadsheet drops leading zeros. The lowest labeler code, 00002, leaves seven digits.
+  if (/^\d{7,11}$/.test(trimmed)) return { value: trimmed.padStart(11, '0') };
+  return { problem: 'Write the NDC as 11 digits, or with its hyphens.' };
+}
+
+/** The labeler and product digits, which every package size of a product shares. */
+export const productCodeOf = (ndc: string): string => ndc.slice(0, 9);
+
+export const formatNdc = (ndc: string): string =>
+  [ndc.slice(0, 5), ndc.slice(5, 9), ndc.slice(9)].filter(Boolean).join('-');

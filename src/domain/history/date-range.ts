@@ -1,0 +1,41 @@
+import {
+  formatSpan,
+  shiftMonths,
+  yearSpan,
+  type CalendarDate,
+  type DateSpan,
+} from '../shared/calendar';
+
+export type DateRange =
+  | { kind: 'months'; months: number }
+  | { kind: 'year'; year: number }
+  | { kind: 'all' }
+  | ({ kind: 'custom' } & DateSpan);
+
+export const DEFAULT_RANGE: DateRange = { kind: 'months', months: 12 };
+
+export function spanOfRange(range: DateRange, today: CalendarDate): DateSpan {
+  switch (range.kind) {
+    case 'months':
+      return { from: shiftMonths(today, -range.months), to: today };
+    case 'year':
+      return yearSpan(range.year);
+    case 'all':
+      return { from: null, to: null };
+    case 'custom':
+      return { from: range.from, to: range.to };
+  }
+}
+
+export function describeRange(range: DateRange): string {
+  switch (range.kind) {
+    case 'months':
+      return `Last ${range.months} months`;
+    case 'year':
+      return String(range.year);
+    case 'all':
+      return 'All time';
+    case 'custom':
+      return formatSpan(range);
+  }
+}

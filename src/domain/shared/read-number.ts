@@ -1,0 +1,38 @@
+import type { Reading } from './reading';
+
+const GROUPED_US = /^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
+const GROUPED_EUROPEAN = /^[1-9]\d{0,2}((\.\d{3})+,\d+|(\.\d{3}){2,})$/;
+const PLAIN = /^(\d+[.,]?\d*|[.,]\d+)$/;
+
+/** Reads `1234.5`, `1,234.50`, `1.234,50`, `12,5`, `$ 12.50` and `(12.50)`. A lone `1,234` is a thousand and more. */
+export function readDecimal(text: string): Reading<number> {
+  const signed = text
+    .replace(/usd|[$\s'’]/gi, '')
+    .replace('−', '-')
+    .replace(/^\((.*)\)$|^(.*)-$/, '-$1$2');
+  const sign = signed.startsWith('-') ? -1 : 1;
+  let digits = signed.replace(/^[+-]/, '');
+  if (GROUPED_US.test(digits)) digits = digits.replaceAll(',', '');
+  else if (GROUPED_EUROPEAN.test(digits)) digits = digits.replaceAll('.', '');
+  if (!PLAIN.test(digits)) return { problem: 'Write a number, such as 12.50.' };
+  const size = Number(digits.replace(',', '.'));
+  return size < 1e9
+    ? { value: size === 0 ? 0 : sign * size }
+    : { problem: 'That number is too large.' };
+}
+
+const MOST_CENTS = 2_000_000_000;
+
+/** Reads dollars as whole cents. */
+export function readCents(text: string): Reading<number> {
+  const dollars = readDecimal(text);
+  if (dollars.problem !== undefined) return dollars;
+  const cents = Math.round(dollars.value * 100);
+  if (Math.abs(cents) > MOST_CENTS)
+    return { problem: 'That amount is too large.' };
+  // The tolerance admits a spreadsheet's 12.499999999999998 and refuses 1.234.
+  const whole = Math.abs(dollars.value * 100 - cents) < 0.001;
+  return whole
+    ? { value: cents }
+    : { problem: 'Write dollars with at most two decimals.' };
+}
