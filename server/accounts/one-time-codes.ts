@@ -1,0 +1,77 @@
+import { randomInt } from 'node:crypto';
+
+import { DAY_MS, MINUTE_MS } from '@/domain/shared/calendar';
+
+import type { Db } from '../database/engine';
+import { fieldProblem, type Problem } from '../http/problem';
+import { digest } from '../security/tokens';
+import type { AccountTables } from './tables';
+
+type CodeKey = Pick<AccountTables['oneTimeCodes'], 'memberId' | 'purpose'>;
+type Delivery = AccountTables['oneTimeCodes']['delivery'];
+
+const TRIES = 5;
+
+/** The back office's code lasts long enough to be read over the phone or sent by post. */
+const TERMS: Record<Delivery, { digits: number; lifeMs: number }> = {
+  email: { digits: 6, lifeMs: 10 * MINUTE_MS },
+  'back-office': { digits: 8, lifeMs: 14 * DAY_MS },
+};
+
+const hashOf = ({ memberId, purpose }: CodeKey, code: string): string =>
+  digest(`${purpose}:${memberId}:${code}`);
+
+export const wrongCode = (): Problem =>
+  fieldProblem(
+    400,
+    'wrong_code',
+    'code',
+    "That code doesn't match these details, or it has expired.",
+  );
+
+/** Replaces the last code that was delivered the same way. */
+export async function issueCode(
+  db: Db,
+  now: number,
+  key: CodeKey,
+  delivery: Delivery,
+): Promise<string> {
+  const { digits, lifeMs } = TERMS[delivery];
+  const code = String(randomInt(10 ** (digits - 1), 10 ** digits));
+  const secret = {
+    hash: hashOf(key, code),
+    triesLeft: TRIES,
+    expiresAt: now + lifeMs,
+  };
+  await db
+    .insertInto('oneTimeCodes')
+    .values({ ...key, delivery, ...secret })
+    .onConflict((conflict) =>
+      conflict.columns(['memberId', 'purpose', 'delivery']).doUpdateSet(secret),
+    )
+    .execute();
+  return code;
+}
+
+/** Spends a try, and the code itself if it is right. Commit the transaction even when this returns false. */
+export async function redeemCode(
+  trx: Db,
+  now: number,
+  key: CodeKey,
+  code: string,
+): Promise<boolean> {
+  const live = await trx
+    .updateTable('oneTimeCodes')
+    .set((eb) => ({ triesLeft: eb('triesLeft', '-', 1) }))
+    .where((eb) => eb.and(key))
+    .where('triesLeft', '>', 0)
+    .where('expiresAt', '>', now)
+    .returning('hash')
+    .execute();
+  if (!live.some(({ hash }) => hash === hashOf(key, code))) return false;
+  await trx
+    .deleteFrom('oneTimeCodes')
+    .where((eb) => eb.and(key))
+    .execute();
+  return true;
+}

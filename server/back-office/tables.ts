@@ -1,0 +1,1 @@
+export type BackOfficeTables = Record<never, never>;

@@ -1,0 +1,33 @@
+import { takeTurns, type Db } from './engine';
+import { MIGRATIONS } from './migrations';
+
+/**
+ * Applies the missing migrations in one transaction, so a failure leaves the schema as it was.
+ * Kysely's own migrator uses no transaction on SQLite, and no lock between processes.
+ */
+export async function migrate(db: Db): Promise<void> {
+  await db.transaction().execute(async (trx) => {
+    await takeTurns(trx, 'migrations');
+    await trx.schema
+      .createTable('migrations')
+      .ifNotExists()
+      .addColumn('version', 'integer', (column) => column.primaryKey())
+      .execute();
+    const applied = (
+      await trx.selectFrom('migrations').select('version').execute()
+    ).length;
+    if (applied > MIGRATIONS.length) {
+      throw new Error(
+        `The database has format ${applied}, and this release reads up to ${MIGRATIONS.length}. Install a newer release.`,
+      );
+    }
+    for (const [index, up] of MIGRATIONS.entries()) {
+      if (index < applied) continue;
+      await up(trx);
+      await trx
+        .insertInto('migrations')
+        .values({ version: index + 1 })
+        .execute();
+    }
+  });
+}

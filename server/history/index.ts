@@ -1,0 +1,36 @@
+import {
+  readFill,
+  readFillChanges,
+  readFills,
+} from '@/domain/history/contracts';
+
+import { seedHistory } from '../demo/seed-history';
+import type { Feature } from '../feature';
+import { RenderedJson } from '../http/api';
+import { fillsImporter } from './import-fills';
+import { renderFillChanges } from './read-changes';
+import { renderFill, renderFillPage } from './read-page';
+
+export const history: Feature = {
+  routes(api, { db }) {
+    api.handle(
+      readFills,
+      async ({ caller, query }) =>
+        new RenderedJson(await renderFillPage(db, caller, query)),
+    );
+    api.handle(
+      readFillChanges,
+      async ({ caller, query }) =>
+        new RenderedJson(
+          await renderFillChanges(db, caller.ownerId, query.since),
+        ),
+    );
+    api.handle(
+      readFill,
+      async ({ caller, params }) =>
+        new RenderedJson(await renderFill(db, caller.ownerId, params.id)),
+    );
+  },
+  importers: { fills: fillsImporter },
+  seedDemo: seedHistory,
+};

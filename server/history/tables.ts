@@ -1,0 +1,21 @@
+import type { CalendarDate } from '@/domain/shared/calendar';
+
+export interface FillRow {
+  claimId: string;
+  id: string;
+  memberId: string;
+  fillDate: CalendarDate;
+  /** The member's `fillVersion` when this row last changed. No two of a member's changes share one. */
+  version: number;
+  /** The NDC, while the drug catalog has no generic name for it. */
+  uncatalogedNdc: string | null;
+  /** The `Fill` as the API sends it, so that reading history builds no JSON. */
+  document: string;
+}
+
+export interface HistoryTables {
+  fills: FillRow;
+  fillRemovals: { memberId: string; version: number; fillId: string };
+  /** One row. A restore changes it, which makes every device load history again. */
+  syncEpoch: { id: string };
+}

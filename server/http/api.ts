@@ -1,0 +1,89 @@
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+
+import type {
+  Endpoint,
+  ParsedInputOf,
+  ReplyOf,
+} from '@/domain/shared/endpoint';
+
+import { authorize, type Actor } from '../accounts/guard';
+import {
+  authorizeOperator,
+  type Operator,
+} from '../back-office/operator-guard';
+import type { Services } from '../services';
+import { describeRoute } from './openapi';
+
+/** A reply that is already JSON, and is sent without being checked against its contract. */
+export class RenderedJson {
+  constructor(readonly text: string) {}
+}
+
+type CallerOf<E extends Endpoint> = E['access'] extends 'open'
+  ? null
+  : E['access'] extends 'operator'
+    ? Operator
+    : Actor;
+
+export type Call<E extends Endpoint> = ParsedInputOf<E> & {
+  caller: CallerOf<E>;
+  request: FastifyRequest;
+  reply: FastifyReply;
+};
+
+/** How features add routes. Every route passes the guard that its contract names, before its body is read. */
+export interface Api {
+  handle<E extends Endpoint>(
+    contract: E,
+    handler: (call: Call<E>) => Promise<ReplyOf<E> | RenderedJson>,
+  ): void;
+  /** For what is not JSON and open to all, such as a page or an image. */
+  fastify: FastifyInstance;
+}
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    caller: Actor | Operator | null;
+  }
+}
+
+export function createApi(fastify: FastifyInstance, services: Services): Api {
+  fastify.decorateRequest('caller', null);
+  return {
+    fastify,
+    handle<E extends Endpoint>(
+      contract: E,
+      handler: (call: Call<E>) => Promise<ReplyOf<E> | RenderedJson>,
+    ) {
+      const { access } = contract;
+      fastify.route({
+        method: contract.method,
+        url: `/api${contract.path}`,
+        schema: describeRoute(contract),
+        async onRequest(request, reply) {
+          reply.header('cache-control', 'no-store');
+          if (access === 'operator')
+            request.caller = await authorizeOperator(services, request);
+          else if (access !== 'open')
+            request.caller = await authorize(services, request, access);
+        },
+        async handler(request, reply) {
+          const { params, query, body, caller } = request;
+          reply.code(contract.status ?? 200);
+          // Fastify has checked each part against the contract's own schemas.
+          const result = await handler({
+            params,
+            query,
+            body,
+            caller,
+            request,
+            reply,
+          } as unknown as Call<E>);
+          if (!(result instanceof RenderedJson)) return result;
+          reply.type('application/json; charset=utf-8');
+          return result.text;
+        },
+      });
+    },
+  };
+}

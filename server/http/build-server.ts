@@ -1,0 +1,73 @@
+import { readFileSync } from 'node:fs';
+
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
+import {
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import { sql } from 'kysely';
+
+import { healthCheck } from '@/domain/shared/contracts';
+
+import { FEATURES } from '../features';
+import type { Services } from '../services';
+import { createApi } from './api';
+import { acceptJsonBodies, BODY_LIMIT_BYTES } from './json-body';
+import { loggerOptions, logRequests, type LogStream } from './logging';
+import { serveOpenApi } from './openapi';
+import { replyWithProblem } from './problem';
+import { serveWebApp } from './web-app';
+
+export interface ServerOptions {
+  webRoot?: string;
+  logStream?: LogStream;
+}
+
+export async function buildServer(
+  services: Services,
+  { webRoot, logStream }: ServerOptions = {},
+): Promise<FastifyInstance> {
+  const { TLS_CERT_FILE, TLS_KEY_FILE, TLS_PROXY } = services.settings;
+  const fastify = Fastify({
+    https:
+      TLS_CERT_FILE && TLS_KEY_FILE
+        ? { cert: readFileSync(TLS_CERT_FILE), key: readFileSync(TLS_KEY_FILE) }
+        : null,
+    trustProxy: TLS_PROXY ?? false,
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: 30_000,
+    logger: loggerOptions(services.settings, logStream),
+    logController: new LogController({ disableRequestLogging: true }),
+    frameworkErrors: replyWithProblem,
+  });
+  fastify.setValidatorCompiler(validatorCompiler);
+  fastify.setSerializerCompiler(serializerCompiler);
+  fastify.setErrorHandler(replyWithProblem);
+  acceptJsonBodies(fastify);
+  logRequests(fastify);
+  await fastify.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        upgradeInsecureRequests: null,
+        frameAncestors: ["'none'"],
+        connectSrc: ["'self'"],
+      },
+    },
+  });
+  await fastify.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+  });
+  await serveOpenApi(fastify);
+
+  const api = createApi(fastify, services);
+  api.handle(healthCheck, async () => {
+    await sql`select 1`.execute(services.db);
+    return { status: 'ok' as const, demo: services.demo };
+  });
+  for (const feature of FEATURES) feature.routes?.(api, services);
+  await serveWebApp(fastify, webRoot);
+  return fastify;
+}

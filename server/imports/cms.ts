@@ -1,0 +1,89 @@
+import { readNdc } from '@/domain/drugs/ndc';
+import { readCents } from '@/domain/shared/read-number';
+
+import type { MemberRecord } from '../accounts/import-members';
+import type { FillRecord } from '../history/import-fills';
+import * as cell from './cell-readers';
+import type { Cells } from './cells';
+import type { TableFormat } from './table';
+
+/** The CMS beneficiary file. */
+export const cmsBeneficiaries: TableFormat<MemberRecord> = {
+  required: ['BENE_ID', 'BENE_GVN_NAME', 'BENE_SRNM_NAME', 'BENE_BIRTH_DT'],
+  toRow(cells) {
+    const line1 = cells.optional('DRVD_LINE_1_ADR', cell.text);
+    const city = cells.optional('CITY_NAME', cell.text);
+    const state = cells.optional('STATE_CD', cell.text);
+    const zip = line1 && cells.optional('STATE_CNTY_ZIP_CD', cell.zip);
+    return {
+      memberNumber: cells.required('BENE_ID', cell.memberNumber),
+      firstName: cells.required('BENE_GVN_NAME', cell.text),
+      lastName: cells.required('BENE_SRNM_NAME', cell.text),
+      dob: cells.required('BENE_BIRTH_DT', cell.date('birth')),
+      address:
+        line1 && city && state && zip
+          ? {
+              line1,
+              line2: cells.optional('DRVD_LINE_2_ADR', cell.text) ?? null,
+              city,
+              state,
+              zip,
+            }
+          : undefined,
+    };
+  },
+};
+
+const CHANNEL_BY_SERVICE_TYPE: Record<number, 'retail' | 'mail'> = {
+  1: 'retail',
+  6: 'mail',
+};
+
+/** CMS names neither prescribers nor pharmacies, so their IDs stand in. */
+function labeledId(
+  cells: Cells,
+  column: string,
+  label: string,
+): string | undefined {
+  const id = cells.optional(column, cell.identifier);
+  return id ? `${label} ID ${id}` : undefined;
+}
+
+/** What the plan paid under the standard benefit, plus what it paid beyond it. */
+function planPaidCents(cells: Cells): number | undefined {
+  const parts = ['CVRD_D_PLAN_PD_AMT', 'NCVRD_PLAN_PD_AMT'].flatMap(
+    (column) => cells.optional(column, readCents) ?? [],
+  );
+  return parts.length > 0 ? parts.reduce((sum, part) => sum + part) : undefined;
+}
+
+/** CMS Part D prescription drug events. */
+export const cmsPartDEvents: TableFormat<FillRecord> = {
+  required: ['PDE_ID', 'BENE_ID', 'SRVC_DT', 'PROD_SRVC_ID'],
+  toRow(cells) {
+    const code = (column: string): string | undefined =>
+      cells.optional(column, cell.text)?.toUpperCase();
+    // An event that is not the final action was replaced by another, so counting it would count the fill twice.
+    const withdrawn =
+      code('ADJSTMT_DLTN_CD') === 'D' ||
+      code('DML_IND') === 'DELETE' ||
+      code('FINAL_ACTION') === 'N';
+    return {
+      claimId: cells.required('PDE_ID', cell.identifier),
+      memberNumber: cells.required('BENE_ID', cell.memberNumber),
+      fillDate: cells.required('SRVC_DT', cell.date('past')),
+      status: withdrawn ? 'reversed' : 'paid',
+      ndc: cells.required('PROD_SRVC_ID', readNdc),
+      rxNumber: cells.optional('RX_SRVC_RFRNC_NUM', cell.identifier),
+      quantity: cells.optional('QTY_DSPNSD_NUM', cell.decimal),
+      daySupply: cells.optional('DAYS_SUPLY_NUM', cell.wholeNumber(0, 999)),
+      refillNumber: cells.optional('FILL_NUM', cell.wholeNumber(0, 999)),
+      memberCostCents: cells.optional('PTNT_PAY_AMT', cell.amount),
+      planPaidCents: planPaidCents(cells),
+      paidDate: cells.optional('PD_DT', cell.date('past')),
+      channel: CHANNEL_BY_SERVICE_TYPE[Number(code('PHRMCY_SRVC_TYPE_CD'))],
+      prescriberName: labeledId(cells, 'PRSCRBR_ID', 'Prescriber'),
+      pharmacyName: labeledId(cells, 'SRVC_PRVDR_ID', 'Pharmacy'),
+    };
+  },
+};

@@ -1,0 +1,145 @@
+import { createReadStream } from 'node:fs';
+import { pipeline } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+
+import { CsvError, parse, type Options } from 'csv-parse';
+import { parse as parseAtOnce } from 'csv-parse/sync';
+
+import { Cells, columnKey, Columns } from './cells';
+import { findingOf, ImportError, RecordError, type Finding } from './importer';
+
+/** One layout of delimited text. A file is read by the first layout whose required columns it has. */
+export interface TableFormat<Row> {
+  required: readonly string[];
+  /** When given, any other column is reported as ignored, since it may be a misspelling. */
+  optional?: readonly string[];
+  /** For a publisher whose file is not quoted UTF-8. */
+  dialect?: Pick<Options, 'encoding' | 'quote'>;
+  /** Returns the row, or a reason to skip it. Throws `RecordError`. */
+  toRow(cells: Cells): Row | string;
+}
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const HEADER_SEARCH = { bytes: 64 * 1024, rows: 30 };
+const LONGEST_ROW = 256 * 1024;
+
+const CSV_OPTIONS: Options = {
+  bom: true,
+  relax_column_count: true,
+  relax_quotes: true,
+  ltrim: true,
+  record_delimiter: ['\r\n', '\n', '\r'],
+  max_record_size: LONGEST_ROW,
+};
+
+interface Layout<Row> {
+  format: TableFormat<Row>;
+  delimiter: string;
+  header: string[];
+  headerRow: number;
+}
+
+/** Finds the header below any title rows, and with it the separator and the format. */
+async function findLayout<Row>(
+  file: string,
+  formats: readonly TableFormat<Row>[],
+): Promise<Layout<Row>> {
+  const head = await buffer(
+    createReadStream(file, { end: HEADER_SEARCH.bytes - 1 }),
+  );
+  let closest = { found: 0, missing: formats[0]?.required ?? [] };
+  for (const delimiter of DELIMITERS) {
+    const rows = parseAtOnce(head, {
+      ...CSV_OPTIONS,
+      delimiter,
+      to: HEADER_SEARCH.rows,
+      skip_records_with_error: true,
+    });
+    for (const [index, header] of rows.entries()) {
+      const keys = new Set(header.map(columnKey));
+      for (const format of formats) {
+        const missing = format.required.filter(
+          (name) => !keys.has(columnKey(name)),
+        );
+        if (missing.length === 0)
+          return { format, delimiter, header, headerRow: index + 1 };
+        const found = format.required.length - missing.length;
+        if (found > closest.found) closest = { found, missing };
+      }
+    }
+  }
+  throw new ImportError(
+    closest.found > 0
+      ? `The header has no column named ${closest.missing.join(' or ')}.`
+      : `The first ${HEADER_SEARCH.rows} rows have no header with the columns ${closest.missing.join(', ')}. Save a spreadsheet as "CSV UTF-8".`,
+  );
+}
+
+/** Streams a file's records with their row numbers, as a spreadsheet counts them. Blank rows are left out. */
+export async function* readRecords(
+  file: string,
+  options: Options,
+): AsyncGenerator<[rowNumber: number, values: string[]]> {
+  const parser = parse({ ...CSV_OPTIONS, ...options });
+  // An error in either stream destroys the parser, and so surfaces in the loop below.
+  pipeline(createReadStream(file), parser, () => undefined);
+  let rowNumber = 0;
+  try {
+    for await (const values of parser as AsyncIterable<string[]>) {
+      rowNumber += 1;
+      if (values.some((value) => value.trim() !== ''))
+        yield [rowNumber, values];
+    }
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    const cause =
+      error.code === 'CSV_MAX_RECORD_SIZE'
+        ? `The row is longer than ${LONGEST_ROW / 1024} KB, or a quote is never closed.`
+        : 'A quote is misplaced or never closed.';
+    throw new ImportError(`Row ${parser.info.records + 1}: ${cause}`);
+  }
+}
+
+export async function* readTable<Row extends object>(
+  file: string,
+  formats: readonly TableFormat<Row>[],
+): AsyncGenerator<Finding<Row>> {
+  const { format, delimiter, header, headerRow } = await findLayout(
+    file,
+    formats,
+  );
+  const columns = new Columns(header.map(columnKey));
+  const width = header.findLastIndex((name) => name.trim() !== '') + 1;
+  if (format.optional) {
+    const known = new Set(
+      [...format.required, ...format.optional].map(columnKey),
+    );
+    const ignored = header.filter(
+      (name) => name.trim() !== '' && !known.has(columnKey(name)),
+    );
+    if (ignored.length > 0)
+      yield { note: `Ignored columns: ${ignored.join(', ')}.` };
+  }
+
+  for await (const [rowNumber, values] of readRecords(file, {
+    delimiter,
+    ...format.dialect,
+  })) {
+    if (
+      rowNumber <= headerRow ||
+      header.every((name, index) => name === values[index])
+    )
+      continue;
+    yield findingOf(`Row ${rowNumber}`, () => {
+      if (
+        values.length < width ||
+        values.slice(header.length).some((value) => value.trim() !== '')
+      ) {
+        throw new RecordError(
+          `It has ${values.length} values and the header has ${width}. Quote any value that holds the separator.`,
+        );
+      }
+      return format.toRow(new Cells(columns, values));
+    });
+  }
+}

@@ -1,0 +1,1 @@
+export type PharmacyTables = Record<never, never>;

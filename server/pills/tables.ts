@@ -1,0 +1,1 @@
+export type PillTables = Record<never, never>;

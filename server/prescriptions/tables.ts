@@ -1,0 +1,1 @@
+export type PrescriptionTables = Record<never, never>;
