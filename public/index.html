@@ -1,0 +1,30 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>MailRx</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: #faf7f0;
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 3px solid #285144;
+        outline-offset: -1px;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>MailRx needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

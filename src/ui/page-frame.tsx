@@ -1,0 +1,82 @@
+import { router, useIsFocused } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './icon-button';
+import { Row } from './layout';
+import { column, palette, space, TOUCH_SIZE } from './theme';
+import { Txt } from './txt';
+
+export interface PageFrameProps {
+  title: string;
+  /** The first screen of a tab or of the app, which has no Back button. */
+  root?: boolean;
+  /** Icon buttons beside the title. */
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/** Goes back, or to the start when the page was opened by its address. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+/** A page's title bar and background, around content that scrolls by itself, such as a long list. */
+export function PageFrame({
+  title,
+  root,
+  actions,
+  children,
+}: PageFrameProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  // A browser keeps the other tabs' pages behind this one, where the Tab key would still reach them.
+  const hidden = !useIsFocused() && Platform.OS === 'web';
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      role="main"
+      style={[
+        styles.page,
+        {
+          paddingTop: insets.top,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+        hidden && styles.hidden,
+      ]}
+    >
+      <Row gap="xs" style={[styles.bar, root && styles.rootBar]}>
+        {!root && (
+          <IconButton icon="arrow-back" label="Back" onPress={goBack} />
+        )}
+        <View style={styles.title}>
+          <Txt
+            look="title"
+            maxFontSizeMultiplier={1.4}
+            style={!root && styles.smallTitle}
+          >
+            {title}
+          </Txt>
+        </View>
+        {actions}
+      </Row>
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: palette.page },
+  // Unlike `display: none`, this keeps the scroll position. React Native's types do not know it.
+  hidden: { visibility: 'hidden' } as object,
+  bar: {
+    ...column,
+    minHeight: TOUCH_SIZE + space.m,
+    paddingHorizontal: space.xs,
+  },
+  rootBar: { paddingLeft: space.l },
+  title: { flex: 1 },
+  smallTitle: { fontSize: 22, lineHeight: 28 },
+});

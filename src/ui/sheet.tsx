@@ -1,0 +1,134 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { createContext, type ReactElement, type ReactNode } from 'react';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './icon-button';
+import { Row } from './layout';
+import { column, corner, palette, space } from './theme';
+import { Txt } from './txt';
+
+export const InSheet = createContext(false);
+
+interface SheetProps {
+  open: boolean;
+  onClose: () => void;
+  title: string;
+  /** `half` for a short list, `full` for a form. */
+  height?: 'half' | 'full';
+  /** Stays in view below the scrolling content. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+const SNAP_POINTS = { half: ['60%', '92%'], full: ['92%'] };
+
+// The library's parts call themselves sliders, which hides their content from screen readers.
+const SheetBackground = (): ReactElement => <View style={styles.background} />;
+const SheetHandle = (): ReactElement => <View style={styles.handle} />;
+
+/** A bottom sheet. The modal around it gives it Escape, Android's Back button and a focus trap. */
+export function Sheet({
+  open,
+  onClose,
+  title,
+  height = 'full',
+  footer,
+  children,
+}: SheetProps): ReactElement | null {
+  const insets = useSafeAreaInsets();
+  if (!open) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.scrim}>
+        <View style={styles.column}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
+          <BottomSheet
+            snapPoints={SNAP_POINTS[height]}
+            topInset={insets.top}
+            enableDynamicSizing={false}
+            enablePanDownToClose
+            onClose={onClose}
+            accessible={false}
+            accessibilityRole="none"
+            accessibilityLabel={null}
+            backgroundComponent={SheetBackground}
+            handleComponent={SheetHandle}
+          >
+            <InSheet value>
+              <Row spread style={styles.header}>
+                <Txt look="heading">{title}</Txt>
+                <IconButton icon="close" label="Close" onPress={onClose} />
+              </Row>
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                <View
+                  style={[
+                    styles.content,
+                    !footer && { paddingBottom: space.l + insets.bottom },
+                  ]}
+                >
+                  {children}
+                </View>
+              </BottomSheetScrollView>
+              {footer ? (
+                <View
+                  style={[
+                    styles.footer,
+                    { paddingBottom: space.m + insets.bottom },
+                  ]}
+                >
+                  {footer}
+                </View>
+              ) : null}
+            </InSheet>
+          </BottomSheet>
+        </View>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: palette.scrim },
+  column: { ...column, flex: 1 },
+  background: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    pointerEvents: 'none',
+    backgroundColor: palette.page,
+    borderTopLeftRadius: corner.card,
+    borderTopRightRadius: corner.card,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: space.s,
+    borderRadius: corner.round,
+    backgroundColor: palette.outline,
+  },
+  header: { paddingLeft: space.l, paddingRight: space.xs },
+  content: { gap: space.l, padding: space.l, paddingTop: space.xs },
+  footer: {
+    gap: space.s,
+    padding: space.m,
+    borderTopWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.card,
+  },
+});

@@ -1,0 +1,101 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+
+import { IconButton } from './icon-button';
+import { Row } from './layout';
+import {
+  column,
+  corner,
+  palette,
+  pressedLook,
+  space,
+  TOUCH_SIZE,
+} from './theme';
+import { Txt } from './txt';
+
+interface Snack {
+  text: string;
+  action?: { label: string; run: () => void };
+}
+
+const useSnack = create<{ snack: Snack | null }>(() => ({ snack: null }));
+
+/** Shows a toast. One with an action stays longer, to give time to reach it. */
+export const showSnack = (text: string, action?: Snack['action']): void =>
+  useSnack.setState({ snack: { text, action } });
+
+export const dismissSnack = (): void => useSnack.setState({ snack: null });
+
+/** Where toasts appear: at the top, clear of the keyboard, the tab bar and a page's main button. */
+export function Snackbar(): ReactElement | null {
+  const { snack } = useSnack();
+  const insets = useSafeAreaInsets();
+  useEffect(() => {
+    if (!snack) return undefined;
+    AccessibilityInfo.announceForAccessibility(snack.text);
+    const timer = setTimeout(dismissSnack, snack.action ? 20_000 : 5000);
+    return () => clearTimeout(timer);
+  }, [snack]);
+
+  if (!snack) return null;
+  const { text, action } = snack;
+  return (
+    <View style={[styles.layer, { top: insets.top + TOUCH_SIZE + space.l }]}>
+      <View role="alert" style={styles.snack}>
+        <Row grow wrap spread gap="xs">
+          <Txt color={palette.card} style={styles.text}>
+            {text}
+          </Txt>
+          {action && (
+            <Pressable
+              role="button"
+              style={({ pressed }) => [styles.action, pressed && pressedLook]}
+              onPress={() => {
+                dismissSnack();
+                action.run();
+              }}
+            >
+              <Txt look="strong" color={palette.ink}>
+                {action.label}
+              </Txt>
+            </Pressable>
+          )}
+        </Row>
+        <IconButton
+          icon="close"
+          label="Dismiss"
+          color={palette.card}
+          onPress={dismissSnack}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: {
+    position: 'absolute',
+    left: space.m,
+    right: space.m,
+    pointerEvents: 'box-none',
+  },
+  snack: {
+    ...column,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.l,
+    paddingVertical: space.s,
+    borderRadius: corner.control,
+    backgroundColor: palette.ink,
+  },
+  text: { flexGrow: 1, flexBasis: 160 },
+  action: {
+    justifyContent: 'center',
+    minHeight: TOUCH_SIZE,
+    paddingHorizontal: space.l,
+    borderRadius: corner.control,
+    backgroundColor: palette.paleGreen,
+  },
+});

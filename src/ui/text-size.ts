@@ -1,0 +1,2 @@
+/** A font size or line height. Phones scale it by the member's text size setting. */
+export const textSize = (points: number): number => points;
