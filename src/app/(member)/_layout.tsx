@@ -1,0 +1,25 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { KeepIdCards } from '@/components/id-card/keep-id-cards';
+import { STACK_OPTIONS } from '@/components/navigation/stack-options';
+import { OrderingProvider } from '@/components/orders/ordering-provider';
+import { MemberArea } from '@/components/session/member-area';
+import { useSessionState } from '@/infrastructure/session/session-state';
+
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function MemberLayout(): ReactElement | null {
+  const session = useSessionState((state) => state.session);
+  if (session.phase !== 'open') return null;
+  return (
+    <MemberArea key={session.id} session={session}>
+      <KeepIdCards />
+      <OrderingProvider>
+        <Stack screenOptions={STACK_OPTIONS}>
+          <Stack.Screen name="(tabs)" />
+        </Stack>
+      </OrderingProvider>
+    </MemberArea>
+  );
+}

@@ -1,0 +1,1 @@
+export { ErrorBoundary as ErrorPage } from 'expo-router';

@@ -1,0 +1,3 @@
+export function KeepIdCards(): null {
+  return null;
+}

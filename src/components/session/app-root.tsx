@@ -1,0 +1,75 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { usePathname } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { AppState, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import {
+  createQueryClient,
+  refreshOnReturn,
+} from '@/infrastructure/api/query-client';
+import { hideFromAppSwitcher } from '@/infrastructure/device/app-switcher';
+import { watchNetwork } from '@/infrastructure/device/connectivity';
+import { keepAppShell } from '@/infrastructure/offline/app-shell';
+import {
+  closeIfIdle,
+  noteActivity,
+  restoreSession,
+} from '@/infrastructure/session/lifecycle';
+import { useSessionState } from '@/infrastructure/session/session-state';
+import { watchInput } from '@/infrastructure/session/watch-input';
+import { dismissSnack, palette, Snackbar, useBundledFonts } from '@/ui';
+
+const IDLE_CHECK_EVERY_MS = 5000;
+
+function useStartUp(): void {
+  useEffect(() => {
+    const stops = [watchNetwork(), refreshOnReturn(), watchInput(noteActivity)];
+    const foreground = AppState.addEventListener('change', closeIfIdle);
+    const idleCheck = setInterval(closeIfIdle, IDLE_CHECK_EVERY_MS);
+    void Promise.allSettled([
+      restoreSession(),
+      hideFromAppSwitcher(),
+      keepAppShell(),
+    ]);
+    return () => {
+      for (const stop of stops) stop();
+      foreground.remove();
+      clearInterval(idleCheck);
+    };
+  }, []);
+}
+
+/** A screen reader's actions reach the app as no touch, so changing screens counts as activity too. */
+function NavigationActivity(): null {
+  const pathname = usePathname();
+  useEffect(noteActivity, [pathname]);
+  return null;
+}
+
+/** Starts the app's services, and holds its screens back until the fonts and the saved sign-in are read. */
+export function AppRoot({ children }: { children: ReactNode }): ReactElement {
+  const [guestQueries] = useState(createQueryClient);
+  const fontsReady = useBundledFonts();
+  const phase = useSessionState((state) => state.session.phase);
+  useStartUp();
+  // A toast's action belongs to the sign-in that raised it.
+  useEffect(dismissSnack, [phase]);
+  return (
+    <GestureHandlerRootView style={styles.root} onTouchStart={noteActivity}>
+      <StatusBar style="dark" />
+      {fontsReady && phase !== 'starting' && (
+        <QueryClientProvider client={guestQueries}>
+          {children}
+        </QueryClientProvider>
+      )}
+      <NavigationActivity />
+      <Snackbar />
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: palette.page },
+});

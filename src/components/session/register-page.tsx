@@ -1,0 +1,157 @@
+import { useState, type ReactElement } from 'react';
+import { z } from 'zod';
+
+import { register, registrationSchema } from '@/domain/accounts/contracts';
+import { oneTimeCodeInput, PASSWORD_RULE } from '@/domain/accounts/fields';
+import { call } from '@/infrastructure/api/call';
+import { acceptTokens } from '@/infrastructure/session/lifecycle';
+import { ActionButton, Column, Notice, Page, showSnack, Txt } from '@/ui';
+
+import { FormField } from '../shared/form-field';
+import { RefusalNotice } from '../shared/refusal-notice';
+import { useAction } from '../shared/use-action';
+import { useApiForm } from '../shared/use-api-form';
+
+const detailsSchema = registrationSchema.omit({ code: true });
+type Details = z.input<typeof detailsSchema>;
+
+const BLANK: Details = {
+  memberId: '',
+  dob: '',
+  firstName: '',
+  lastName: '',
+  email: '',
+  username: '',
+  password: '',
+};
+
+function CodeStep({
+  details,
+  onChangeDetails,
+}: {
+  details: Details;
+  onChangeDetails: () => void;
+}): ReactElement {
+  const form = useApiForm(
+    z.object({ code: oneTimeCodeInput }),
+    { code: '' },
+    async ({ code }) => {
+      const reply = await call(register, { body: { ...details, code } });
+      if ('accessToken' in reply) await acceptTokens(reply);
+    },
+  );
+  const resend = useAction(async () => {
+    await call(register, { body: details });
+    showSnack('If your details match, a new code is on its way.');
+  });
+  return (
+    <>
+      <Notice
+        icon="mail-outline"
+        title="Check your email"
+        text="If your details match a member, we sent a code to the email address your plan has on file. It works for 10 minutes."
+      />
+      <FormField
+        form={form}
+        name="code"
+        label="One-time code"
+        kind="code"
+        hint="No email? Call the number on your ID card to get a code."
+      />
+      <RefusalNotice refusal={form.refusal ?? resend.refusal} />
+      <ActionButton
+        label="Finish registering"
+        busy={form.busy}
+        onPress={form.submit}
+      />
+      <Column>
+        <ActionButton
+          label="Send a new code"
+          kind="quiet"
+          busy={resend.busy}
+          onPress={resend.run}
+        />
+        <ActionButton
+          label="Change my details"
+          kind="quiet"
+          onPress={onChangeDetails}
+        />
+      </Column>
+    </>
+  );
+}
+
+export function RegisterPage(): ReactElement {
+  const [sent, setSent] = useState<Details | null>(null);
+  const form = useApiForm(detailsSchema, BLANK, async (body) => {
+    await call(register, { body });
+    setSent(body);
+  });
+  if (sent) {
+    return (
+      <Page key="code" title="Register">
+        <CodeStep details={sent} onChangeDetails={() => setSent(null)} />
+      </Page>
+    );
+  }
+  return (
+    <Page title="Register">
+      <Txt>
+        Have your member ID card at hand. One username and password works in the
+        app and on the website.
+      </Txt>
+      <FormField
+        form={form}
+        name="memberId"
+        label="Member ID"
+        kind="memberId"
+        next="dob"
+      />
+      <FormField
+        form={form}
+        name="dob"
+        label="Date of birth"
+        kind="birthDate"
+        next="firstName"
+      />
+      <FormField
+        form={form}
+        name="firstName"
+        label="First name"
+        autoComplete="given-name"
+        next="lastName"
+      />
+      <FormField
+        form={form}
+        name="lastName"
+        label="Last name"
+        hint="As printed on your card."
+        autoComplete="family-name"
+        next="email"
+      />
+      <FormField
+        form={form}
+        name="email"
+        label="Email"
+        kind="email"
+        next="username"
+      />
+      <FormField
+        form={form}
+        name="username"
+        label="Username"
+        kind="username"
+        next="password"
+      />
+      <FormField
+        form={form}
+        name="password"
+        label="Password"
+        kind="newPassword"
+        hint={PASSWORD_RULE}
+      />
+      <RefusalNotice refusal={form.refusal} />
+      <ActionButton label="Continue" busy={form.busy} onPress={form.submit} />
+    </Page>
+  );
+}

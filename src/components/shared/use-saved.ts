@@ -1,0 +1,101 @@
+import {
+  useQueries,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import {
+  amendSaved,
+  savedKey,
+  savedQuery,
+  useUnsaved,
+  type SavedResource,
+  type Snapshot,
+} from '@/infrastructure/offline/saved-resource';
+
+import { useOpenSession } from '../session/session-context';
+
+export interface LoadState {
+  /** Why the last update failed. A saved copy may still be showing. */
+  error: Error | null;
+  refreshing: boolean;
+  refresh(): Promise<unknown>;
+}
+
+export interface SavedState extends LoadState {
+  /** When the server last confirmed the oldest copy shown. Undefined until something is loaded. */
+  updatedAt: number | undefined;
+  /** When the server was last asked, whether or not it answered. */
+  askedAt: number;
+  /** The device could not store it, so it will not be there offline. */
+  unsaved: boolean;
+}
+
+/** One resource for several members. `values` is in the order of `profileIds`, undefined where not loaded. */
+export function useSavedForEach<Value>(
+  resource: SavedResource<Value>,
+  profileIds: readonly string[],
+): SavedState & { values: (Value | undefined)[] } {
+  const { vault } = useOpenSession();
+  const results: UseQueryResult<Snapshot<Value>>[] = useQueries({
+    queries: profileIds.map((id) => savedQuery(vault, resource, id)),
+  });
+  const unsaved = useUnsaved((failed) =>
+    profileIds.some((id) => failed[savedKey(resource, id).join()]),
+  );
+  const times = results.flatMap((result) => result.data?.updatedAt ?? []);
+  return {
+    values: results.map((result) => result.data?.value),
+    updatedAt: times.length > 0 ? Math.min(...times) : undefined,
+    askedAt: Math.max(
+      0,
+      ...results.flatMap((result) => [
+        result.dataUpdatedAt,
+        result.errorUpdatedAt,
+      ]),
+    ),
+    error: results.find((result) => result.error)?.error ?? null,
+    refreshing: results.some((result) => result.isFetching),
+    refresh: () => Promise.all(results.map((result) => result.refetch())),
+    unsaved,
+  };
+}
+
+/** A member's records: the device's copy at once, then the server's. */
+export function useSaved<Value>(
+  resource: SavedResource<Value>,
+  profileId: string,
+): SavedState & { value: Value | undefined } {
+  const { values, ...state } = useSavedForEach(resource, [profileId]);
+  return { ...state, value: values[0] };
+}
+
+interface SavedActions {
+  /** Changes the device's copy at once, after the server has accepted a change. */
+  amend<Value>(
+    resource: SavedResource<Value>,
+    profileId: string,
+    change: (value: Value) => Value,
+  ): Promise<void>;
+  /** Loads these resources again, for everyone. */
+  reload(...resources: { name: string }[]): Promise<unknown>;
+}
+
+export function useSavedActions(): SavedActions {
+  const { vault } = useOpenSession();
+  const queries = useQueryClient();
+  return useMemo(
+    () => ({
+      amend: (resource, profileId, change) =>
+        amendSaved(queries, vault, resource, profileId, change),
+      reload: (...resources) =>
+        Promise.all(
+          resources.map(({ name }) =>
+            queries.invalidateQueries({ queryKey: ['saved', name] }),
+          ),
+        ),
+    }),
+    [queries, vault],
+  );
+}

@@ -1,0 +1,57 @@
+import {
+  focusManager,
+  MutationCache,
+  onlineManager,
+  QueryCache,
+  QueryClient,
+} from '@tanstack/react-query';
+import { AppState } from 'react-native';
+
+import { healthCheck } from '@/domain/shared/contracts';
+
+import { useConnectivity } from '../device/connectivity';
+import { isFailure } from './api-error';
+import { call } from './call';
+
+const PROBE_EVERY_MS = 5000;
+
+/** Requests always run, and fail at once with no connection: none waits to be sent later. */
+export function createQueryClient(
+  onError?: (error: Error) => void,
+): QueryClient {
+  return new QueryClient({
+    queryCache: new QueryCache({ onError }),
+    mutationCache: new MutationCache({ onError }),
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        staleTime: 30_000,
+        refetchOnReconnect: 'always',
+        retry: (failures, error) => failures < 1 && isFailure(error, 'server'),
+        retryDelay: 500,
+      },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+/** Makes queries catch up when the app returns to the front or the server comes back. Returns a function that stops. */
+export function refreshOnReturn(): () => void {
+  onlineManager.setEventListener((setOnline) =>
+    useConnectivity.subscribe((state) =>
+      setOnline(state.network && state.serverReachable),
+    ),
+  );
+  const foreground = AppState.addEventListener('change', (state) =>
+    focusManager.setFocused(state === 'active'),
+  );
+  const probe = setInterval(() => {
+    const { network, serverReachable } = useConnectivity.getState();
+    if (network && !serverReachable && focusManager.isFocused())
+      call(healthCheck, {}).catch(() => undefined);
+  }, PROBE_EVERY_MS);
+  return () => {
+    foreground.remove();
+    clearInterval(probe);
+  };
+}

@@ -1,0 +1,9 @@
+/** A browser has no keychain. Secrets last as long as the tab. */
+export const secretStore = {
+  durable: false,
+  read: async (key: string): Promise<string | null> =>
+    sessionStorage.getItem(key),
+  write: async (key: string, value: string): Promise<void> =>
+    sessionStorage.setItem(key, value),
+  remove: async (key: string): Promise<void> => sessionStorage.removeItem(key),
+};

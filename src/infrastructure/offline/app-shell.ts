@@ -1,0 +1,2 @@
+/** A phone app has its own files already. */
+export const keepAppShell = (): Promise<void> => Promise.resolve();

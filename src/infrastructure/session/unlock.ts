@@ -1,0 +1,77 @@
+import {
+  enrollBiometrics,
+  logInWithBiometrics,
+  revokeBiometrics,
+} from '@/domain/accounts/contracts';
+
+import { isUnauthorized } from '../api/api-error';
+import { call } from '../api/call';
+import { deviceLock } from '../device/device-lock';
+import { closeSession, openAccount, updateAccount } from './lifecycle';
+import { useSessionState } from './session-state';
+
+/** How long an unlock waits for the server before it shows saved records and signs in behind them. */
+const UNLOCK_PATIENCE_MS = 3000;
+
+async function dropEnrollment(
+  because: 'biometrics-changed' | 'refused',
+): Promise<void> {
+  await deviceLock.removeGatedToken().catch(() => undefined);
+  await updateAccount({ unlockWith: 'nothing', biometricsOffered: false });
+  await closeSession(because);
+}
+
+/** Prompts, then signs in. With no connection it opens saved records, and signs in when one returns. */
+export async function unlockWithBiometrics(): Promise<void> {
+  const { account } = useSessionState.getState();
+  if (account?.unlockWith !== 'biometrics') return;
+  const biometricToken = await deviceLock
+    .readGatedToken()
+    .catch(() => undefined);
+  // A canceled prompt keeps the enrollment.
+  if (biometricToken === undefined) return;
+  if (biometricToken === null) return dropEnrollment('biometrics-changed');
+
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const patience = new Promise<null>(
+    (resolve) => (timer = setTimeout(resolve, UNLOCK_PATIENCE_MS, null)),
+  );
+  const attempt = call(logInWithBiometrics, { body: { biometricToken } }).catch(
+    (error: unknown) => (isUnauthorized(error) ? ('refused' as const) : null),
+  );
+  const outcome = await Promise.race([attempt, patience]).finally(() =>
+    clearTimeout(timer),
+  );
+  // Someone may have signed in with a password while the prompt was up.
+  if (useSessionState.getState().account !== account) return;
+  return outcome === 'refused'
+    ? dropEnrollment('refused')
+    : openAccount(account, outcome ?? { biometricToken });
+}
+
+/** Opens saved records, read-only, for a member who has not turned biometrics on. */
+export async function unlockWithPasscode(): Promise<void> {
+  const { account } = useSessionState.getState();
+  if (account?.unlockWith !== 'passcode' || !(await deviceLock.hasAnyLock()))
+    return;
+  if (await deviceLock.confirmOwner('Open your saved records'))
+    await openAccount(account, null);
+}
+
+/** False when the member cancels the prompt. */
+export async function turnBiometricsOn(): Promise<boolean> {
+  const { biometricToken } = await call(enrollBiometrics, {});
+  try {
+    await deviceLock.writeGatedToken(biometricToken);
+  } catch {
+    return false;
+  }
+  await updateAccount({ unlockWith: 'biometrics', biometricsOffered: true });
+  return true;
+}
+
+export async function turnBiometricsOff(): Promise<void> {
+  await call(revokeBiometrics, {});
+  await deviceLock.removeGatedToken();
+  await updateAccount({ unlockWith: 'passcode' });
+}
