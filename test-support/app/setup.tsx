@@ -1,0 +1,66 @@
+import { configure } from '@testing-library/react-native';
+
+import { cleanUp } from '../clean-up';
+import './crash-report-modules';
+import { resetDevice } from './device';
+import './document-modules';
+import './look-up-modules';
+import './ordering-modules';
+
+jest.mock(
+  '@react-native-async-storage/async-storage',
+  () => require('./device-modules').asyncStorage,
+);
+jest.mock('expo-secure-store', () => require('./device-modules').secureStore);
+jest.mock(
+  'expo-local-authentication',
+  () => require('./device-modules').localAuthentication,
+);
+jest.mock('expo-network', () => require('./device-modules').network);
+jest.mock('expo-crypto', () => require('./device-modules').crypto);
+jest.mock(
+  'expo-screen-capture',
+  () => require('./device-modules').screenCapture,
+);
+jest.mock('expo-web-browser', () => ({
+  openBrowserAsync: require('./device-modules').openUrl,
+}));
+jest.mock('expo-font', () => ({
+  useFonts: () => [true, null],
+  isLoaded: () => true,
+  loadAsync: async () => undefined,
+}));
+
+// The sheet's gestures are native. The modal around it opens and closes it.
+jest.mock('@gorhom/bottom-sheet', () => {
+  const { ScrollView, TextInput } = require('react-native');
+  return {
+    __esModule: true,
+    default: ({ children }) => children,
+    BottomSheetScrollView: ScrollView,
+    BottomSheetTextInput: TextInput,
+  };
+});
+
+// Nothing is laid out under Jest, so the list is told the sizes of a phone.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual(
+    '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
+  ),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 0 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
+}));
+
+process.env.DEBUG_PRINT_LIMIT ??= '0';
+configure({
+  asyncUtilTimeout: 20_000,
+});
+beforeEach(resetDevice);
+afterEach(cleanUp);
+
+// Replies from a real server arrive between a test's steps, outside act().
+const logError = console.error;
+console.error = (message, ...rest) =>
+  /not wrapped in act|not configured to support act/.test(String(message)) ||
+  logError(message, ...rest);

@@ -1,0 +1,113 @@
+import { DEMO_PASSWORD } from '../../server/demo/household';
+import { seedDemo } from '../../server/demo/seed-demo';
+import { IMPORTERS } from '../../server/features';
+import { buildServer } from '../../server/http/build-server';
+import { runImport } from '../../server/imports/run-import';
+import { openServices } from '../../server/services';
+import { readSettings } from '../../server/settings';
+import { afterThisTest } from '../clean-up';
+import { csv } from '../csv';
+import { emptyDatabaseUrl } from './database';
+import { tempFile } from './files';
+
+/**
+ * The real server on a real, new database, closed when the test ends.
+ * `seed: false` leaves the demo household out. `realMail` sends through SMTP_URL in place of collecting `mail`.
+ */
+export async function openBackend({
+  seed = true,
+  settings = {},
+  realMail = false,
+  webRoot = undefined,
+  beforeReady = undefined,
+} = {}) {
+  const mail = [];
+  const log = [];
+  let offsetMs = 0;
+  const DATABASE_URL = settings.DATABASE_URL ?? (await emptyDatabaseUrl());
+  const opened = await openServices(
+    readSettings({
+      CARD_KEY: 'ab'.repeat(32),
+      LOG_LEVEL: 'debug',
+      ...settings,
+      DATABASE_URL,
+    }),
+  );
+  afterThisTest(() => opened.db.destroy());
+  const services = {
+    ...opened,
+    now: () => Date.now() + offsetMs,
+    ...(!realMail && { mailer: async (message) => void mail.push(message) }),
+  };
+  const household = seed ? await seedDemo(services) : undefined;
+  const server = await buildServer(services, {
+    webRoot,
+    logStream: { write: (line) => log.push(line) },
+  });
+  beforeReady?.(server);
+  afterThisTest(() => server.close());
+
+  /** Calls the API with these headers. Each call resolves to `{ status, body, headers }`. */
+  function client(defaults = {}) {
+    const request = (method) => async (path, body, headers) => {
+      const reply = await server.inject({
+        method,
+        url: `/api${path}`,
+        payload: body,
+        headers: { ...defaults, ...headers },
+      });
+      return {
+        status: reply.statusCode,
+        headers: reply.headers,
+        body: /json/.test(reply.headers['content-type'])
+          ? reply.json()
+          : reply.body,
+      };
+    };
+    return {
+      get: (path, headers) => request('GET')(path, undefined, headers),
+      post: request('POST'),
+      put: request('PUT'),
+      delete: request('DELETE'),
+      /** The same caller, acting for another member. */
+      for: (profileId) => client({ ...defaults, 'x-profile-id': profileId }),
+    };
+  }
+
+  return {
+    ...household,
+    services,
+    db: services.db,
+    server,
+    mail,
+    log,
+    client,
+    guest: client({ 'x-device-id': 'test-device' }),
+    /** Moves the server's clock on. */
+    advance: (ms) => void (offsetMs += ms),
+    /** A client for a member, with their `tokens`. */
+    async signIn(username, password = DEMO_PASSWORD) {
+      const { status, body } = await client().post('/auth/login', {
+        username,
+        password,
+      });
+      if (status !== 200)
+        throw new Error(`Signing in as ${username} gave ${status}.`);
+      return {
+        ...client({
+          authorization: `Bearer ${body.accessToken}`,
+          'x-device-id': 'test-device',
+        }),
+        tokens: body,
+      };
+    },
+    /** Imports an array of rows as CSV, or a string or buffer as it is. */
+    import: (kind, content, { name, ...options } = {}) =>
+      runImport(
+        services,
+        IMPORTERS[kind],
+        tempFile(Array.isArray(content) ? csv(content) : content, name),
+        options,
+      ),
+  };
+}
