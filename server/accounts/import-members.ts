@@ -7,6 +7,8 @@ import { upsertChanged } from '../database/upsert';
 import * as cell from '../imports/cell-readers';
 import type { Cells } from '../imports/cells';
 import { cmsBeneficiaries } from '../imports/cms';
+import { isJsonFile, readFhir } from '../imports/fhir';
+import { fhirPatients } from '../imports/fhir-patients';
 import type { Importer } from '../imports/importer';
 import { given } from '../imports/overlay';
 import { readTable, type TableFormat } from '../imports/table';
@@ -23,6 +25,7 @@ export interface MemberRecord {
   firstName: string;
   lastName: string;
   dob: CalendarDate;
+  fhirId?: string;
   rosterEmail?: string | null;
   groupNumber?: string | null;
   guardianNumber?: string | null;
@@ -89,6 +92,7 @@ interface StoredMember {
   lastName: string;
   dob: CalendarDate;
   rosterEmail: string | null;
+  fhirId: string | null;
   guardianId: string | null;
   createdAt: number;
 }
@@ -111,6 +115,7 @@ async function storedMembers(
       'lastName',
       'dob',
       'rosterEmail',
+      'fhirId',
       'guardianId',
       'createdAt',
     ])
@@ -120,7 +125,11 @@ async function storedMembers(
 }
 
 export const membersImporter: Importer<MemberRecord> = {
-  read: (file) => readTable(file, [ownColumns, cmsBeneficiaries]),
+  async *read(file) {
+    yield* (await isJsonFile(file))
+      ? readFhir(file, fhirPatients)
+      : readTable(file, [ownColumns, cmsBeneficiaries]);
+  },
   key: (row) => row.memberNumber,
   // Oldest first, so that a guardian is written before the child who names them.
   order: (row) => row.dob,
@@ -172,6 +181,7 @@ export const membersImporter: Importer<MemberRecord> = {
         guardianNumber,
         address: _address,
         rosterEmail,
+        fhirId,
         ...identity
       }) => {
         const before = stored.get(identity.memberNumber);
@@ -181,6 +191,7 @@ export const membersImporter: Importer<MemberRecord> = {
         const blank = {
           id: idOf(identity.memberNumber),
           rosterEmail: null,
+          fhirId: null,
           guardianId: null,
           createdAt: now,
         };
@@ -193,6 +204,7 @@ export const membersImporter: Importer<MemberRecord> = {
             planId,
             ...given({
               rosterEmail,
+              fhirId,
               guardianId: guardianNumber && idOf(guardianNumber),
             }),
           },

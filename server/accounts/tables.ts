@@ -9,6 +9,8 @@ export interface AccountTables {
     id: string;
     /** The member ID printed on the card. Columns named `memberId` hold a member's `id`. */
     memberNumber: string;
+    /** The id of the FHIR Patient that the member was imported from, which FHIR claims refer to. */
+    fhirId: string | null;
     planId: string;
     firstName: string;
     lastName: string;

@@ -15,3 +15,11 @@ export async function takeTurns(trx: Db, key: string): Promise<void> {
       trx,
     );
 }
+
+/** After a bulk write, so that PostgreSQL does not plan for the table as it was. */
+export async function refreshStatistics(
+  db: Db,
+  table: keyof Tables,
+): Promise<void> {
+  if (isPostgres(db)) await sql`analyze ${sql.table(table)}`.execute(db);
+}

@@ -1,4 +1,8 @@
 import { seedDrugs } from '../demo/seed-drugs';
 import type { Feature } from '../feature';
+import { drugsImporter } from './import-drugs';
 
-export const drugs: Feature = { seedDemo: seedDrugs };
+export const drugs: Feature = {
+  importers: { drugs: drugsImporter },
+  seedDemo: seedDrugs,
+};

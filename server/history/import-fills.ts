@@ -1,25 +1,16 @@
 import { readNdc } from '@/domain/drugs/ndc';
-import { readCents, readDecimal } from '@/domain/shared/read-number';
 
-import { memberIdsByNumber } from '../accounts/roster';
+import { refreshStatistics } from '../database/engine';
 import * as cell from '../imports/cell-readers';
-import type { CellReader } from '../imports/cells';
 import { cmsPartDEvents } from '../imports/cms';
+import { isJsonFile, readFhir } from '../imports/fhir';
+import { fhirClaims } from '../imports/fhir-claims';
 import { RecordError, type Importer } from '../imports/importer';
 import { readTable, type TableFormat } from '../imports/table';
+import { findOwners, type ClaimOwner } from './claim-owners';
 import { recordFills, supersede, type FillFacts } from './record-fills';
 
-export type FillRecord = FillFacts & { memberNumber: string };
-
-/** Claim systems write a reversal's figures as negatives. */
-const unsigned =
-  (reader: CellReader<number>): CellReader<number> =>
-  (text) => {
-    const reading = reader(text);
-    return reading.problem === undefined
-      ? { value: Math.abs(reading.value) }
-      : reading;
-  };
+export type FillRecord = FillFacts & ClaimOwner;
 
 const ownColumns: TableFormat<FillRecord> = {
   required: ['claim_id', 'member_id', 'fill_date'],
@@ -45,7 +36,7 @@ const ownColumns: TableFormat<FillRecord> = {
   toRow(cells) {
     const status =
       cells.optional('status', cell.oneOf('paid', 'reversed')) ?? 'paid';
-    const amount = status === 'reversed' ? unsigned(readCents) : cell.amount;
+    const { amount, quantity, count } = cell.figuresOf(status);
     const row: FillRecord = {
       claimId: cells.required('claim_id', cell.identifier),
       memberNumber: cells.required('member_id', cell.memberNumber),
@@ -56,17 +47,9 @@ const ownColumns: TableFormat<FillRecord> = {
       genericName: cells.optional('generic_name', cell.text),
       rxNumber: cells.optional('rx_number', cell.identifier),
       strength: cells.optional('strength', cell.text),
-      quantity: cells.optional(
-        'quantity',
-        status === 'reversed' ? unsigned(readDecimal) : cell.decimal,
-      ),
-      daySupply: cells.optional(
-        'day_supply',
-        status === 'reversed'
-          ? unsigned(cell.wholeNumber(-999, 999))
-          : cell.wholeNumber(0, 999),
-      ),
-      refillNumber: cells.optional('refill_number', cell.wholeNumber(0, 999)),
+      quantity: cells.optional('quantity', quantity),
+      daySupply: cells.optional('day_supply', count),
+      refillNumber: cells.optional('refill_number', count),
       memberCostCents: cells.optional('member_cost', amount),
       planPaidCents: cells.optional('plan_paid', amount),
       paidDate: cells.optional('paid_date', cell.date('past')),
@@ -83,7 +66,11 @@ const ownColumns: TableFormat<FillRecord> = {
 };
 
 export const fillsImporter: Importer<FillRecord> = {
-  read: (file) => readTable(file, [ownColumns, cmsPartDEvents]),
+  async *read(file) {
+    yield* (await isJsonFile(file))
+      ? readFhir(file, fhirClaims)
+      : readTable(file, [ownColumns, cmsPartDEvents]);
+  },
   key: (row) => row.claimId,
   merge: supersede,
   // A member's fills are written together, which keeps them together on disk and each batch's locks few.
@@ -91,28 +78,24 @@ export const fillsImporter: Importer<FillRecord> = {
   batchSize: 1000,
 
   async check(db, rows) {
-    const members = await memberIdsByNumber(
-      db,
-      rows.map((row) => row.memberNumber),
-    );
-    return rows.map(({ memberNumber }) =>
-      members.has(memberNumber)
-        ? null
-        : `No member has the ID ${memberNumber}. Import members first.`,
-    );
+    const ownerOf = await findOwners(db, rows);
+    return rows.map((row) => ownerOf(row).problem ?? null);
   },
 
   async write(trx, rows) {
-    const members = await memberIdsByNumber(
-      trx,
-      rows.map((row) => row.memberNumber),
-    );
+    const ownerOf = await findOwners(trx, rows);
     return recordFills(
       trx,
-      rows.map(({ memberNumber, ...facts }) => ({
-        ...facts,
-        memberId: members.get(memberNumber) ?? '',
-      })),
+      rows.map((row) => {
+        const owner = ownerOf(row);
+        if (owner.problem !== undefined) throw new Error(owner.problem);
+        return { ...row, memberId: owner.value };
+      }),
     );
+  },
+
+  async finish({ db }) {
+    await refreshStatistics(db, 'fills');
+    return [];
   },
 };

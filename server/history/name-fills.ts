@@ -3,12 +3,14 @@ import type { Fill } from '@/domain/history/contracts';
 import { takeTurns, type Db } from '../database/engine';
 import { catalogEntries } from '../drugs/catalog';
 import { IMPORT_LOCK } from '../imports/importer';
+import { restBetweenBatches } from '../imports/pace';
 import { recordFills } from './record-fills';
 
 const BATCH = 500;
 
 /** Adds what the drug catalog now knows to fills that were recorded without it. Returns how many changed. */
 export async function nameFillsFromCatalog(db: Db): Promise<number> {
+  const rest = restBetweenBatches(db);
   let named = 0;
   for (let after = ''; ;) {
     const waiting = await db
@@ -48,5 +50,6 @@ export async function nameFillsFromCatalog(db: Db): Promise<number> {
         )
       ).updated;
     });
+    await rest();
   }
 }

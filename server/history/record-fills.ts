@@ -32,6 +32,13 @@ export function supersede<Facts extends FillFacts>(
   };
 }
 
+/** No claims file knows which order made a fill, so a correction keeps that link. */
+const corrected = (earlier: Fill, later: FillFacts): FillFacts => ({
+  ...supersede(earlier, later),
+  prescriptionId: later.prescriptionId ?? earlier.prescriptionId,
+  orderId: later.orderId ?? earlier.orderId,
+});
+
 function render(id: string, facts: FillFacts, drug: DrugRow | undefined): Fill {
   const fromCatalog: Partial<Fill> = {
     id,
@@ -121,10 +128,12 @@ export async function recordFills(
   for (const { memberId, ...facts } of fills) {
     const before = storedByClaim.get(facts.claimId);
     const kept = before?.memberId === memberId ? before : undefined;
+    const earlier = kept && (JSON.parse(kept.document) as Fill);
+    const drug = drugs.get(facts.ndc ?? '');
     const fill = render(
-      kept?.id ?? randomUUID(),
-      kept ? supersede(JSON.parse(kept.document) as Fill, facts) : facts,
-      drugs.get(facts.ndc ?? ''),
+      earlier?.id ?? randomUUID(),
+      earlier ? corrected(earlier, facts) : facts,
+      drug,
     );
     const document = JSON.stringify(fill);
     if (kept?.document === document) {
@@ -145,7 +154,7 @@ export async function recordFills(
       memberId,
       fillDate,
       version: nextVersion(memberId),
-      uncatalogedNdc: fill.genericName ? null : fill.ndc,
+      uncatalogedNdc: drug?.genericName ? null : fill.ndc,
       document,
     });
   }

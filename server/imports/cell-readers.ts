@@ -74,6 +74,28 @@ export function wholeNumber(least: number, most: number): CellReader<number> {
   );
 }
 
+const unsigned =
+  (reader: CellReader<number>): CellReader<number> =>
+  (cell) => {
+    const reading = reader(cell);
+    return reading.problem === undefined
+      ? { value: Math.abs(reading.value) }
+      : reading;
+  };
+
+type Figures = Record<'amount' | 'quantity' | 'count', CellReader<number>>;
+
+const PAID: Figures = { amount, quantity: decimal, count: wholeNumber(0, 999) };
+const REVERSED: Figures = {
+  amount: unsigned(readCents),
+  quantity: unsigned(readDecimal),
+  count: unsigned(wholeNumber(-999, 999)),
+};
+
+/** The readers for a claim's figures. Claim systems write a reversal's as negatives. */
+export const figuresOf = (status: 'paid' | 'reversed'): Figures =>
+  status === 'paid' ? PAID : REVERSED;
+
 export function oneOf<const Choice extends string>(
   ...choices: Choice[]
 ): CellReader<Choice> {

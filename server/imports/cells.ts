@@ -2,7 +2,10 @@ import type { Reading } from '@/domain/shared/reading';
 
 import { RecordError } from './importer';
 
-export type CellReader<T> = (text: string) => Reading<T>;
+export type CellReader<T> = ((text: string) => Reading<T>) & {
+  /** The most characters that it takes, when that is not 1,000. */
+  longest?: number;
+};
 
 const LONGEST_CELL = 1000;
 
@@ -20,8 +23,8 @@ export function readValue<T>(
     new RecordError(
       `${name} is ${JSON.stringify(text.slice(0, 60))}. ${problem}`,
     );
-  if (text.length > LONGEST_CELL)
-    throw refuse(`Use at most ${LONGEST_CELL} characters.`);
+  const { longest = LONGEST_CELL } = reader;
+  if (text.length > longest) throw refuse(`Use at most ${longest} characters.`);
   if (/[\0\uFFFD]/.test(text))
     throw refuse('The file is not UTF-8 text. Save it as "CSV UTF-8".');
   const reading = reader(text);

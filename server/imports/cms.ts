@@ -39,6 +39,10 @@ const CHANNEL_BY_SERVICE_TYPE: Record<number, 'retail' | 'mail'> = {
   6: 'mail',
 };
 
+export const channelOfServiceType = (
+  code: string | undefined,
+): 'retail' | 'mail' | undefined => CHANNEL_BY_SERVICE_TYPE[Number(code)];
+
 /** CMS names neither prescribers nor pharmacies, so their IDs stand in. */
 function labeledId(
   cells: Cells,
@@ -68,20 +72,22 @@ export const cmsPartDEvents: TableFormat<FillRecord> = {
       code('ADJSTMT_DLTN_CD') === 'D' ||
       code('DML_IND') === 'DELETE' ||
       code('FINAL_ACTION') === 'N';
+    const status = withdrawn ? 'reversed' : 'paid';
+    const figures = cell.figuresOf(status);
     return {
       claimId: cells.required('PDE_ID', cell.identifier),
       memberNumber: cells.required('BENE_ID', cell.memberNumber),
       fillDate: cells.required('SRVC_DT', cell.date('past')),
-      status: withdrawn ? 'reversed' : 'paid',
+      status,
       ndc: cells.required('PROD_SRVC_ID', readNdc),
       rxNumber: cells.optional('RX_SRVC_RFRNC_NUM', cell.identifier),
-      quantity: cells.optional('QTY_DSPNSD_NUM', cell.decimal),
-      daySupply: cells.optional('DAYS_SUPLY_NUM', cell.wholeNumber(0, 999)),
-      refillNumber: cells.optional('FILL_NUM', cell.wholeNumber(0, 999)),
-      memberCostCents: cells.optional('PTNT_PAY_AMT', cell.amount),
+      quantity: cells.optional('QTY_DSPNSD_NUM', figures.quantity),
+      daySupply: cells.optional('DAYS_SUPLY_NUM', figures.count),
+      refillNumber: cells.optional('FILL_NUM', figures.count),
+      memberCostCents: cells.optional('PTNT_PAY_AMT', figures.amount),
       planPaidCents: planPaidCents(cells),
       paidDate: cells.optional('PD_DT', cell.date('past')),
-      channel: CHANNEL_BY_SERVICE_TYPE[Number(code('PHRMCY_SRVC_TYPE_CD'))],
+      channel: channelOfServiceType(code('PHRMCY_SRVC_TYPE_CD')),
       prescriberName: labeledId(cells, 'PRSCRBR_ID', 'Prescriber'),
       pharmacyName: labeledId(cells, 'SRVC_PRVDR_ID', 'Pharmacy'),
     };

@@ -1,16 +1,13 @@
 import { stat } from 'node:fs/promises';
-import { setTimeout as pause } from 'node:timers/promises';
 
-import { isPostgres, takeTurns } from '../database/engine';
+import { takeTurns } from '../database/engine';
 import type { WriteCounts } from '../database/upsert';
 import type { Services } from '../services';
 import { IMPORT_LOCK, ImportError, type Importer } from './importer';
+import { restBetweenBatches } from './pace';
 import { Spool } from './spool';
 
 const MOST_PROBLEMS_LISTED = 20;
-
-/** SQLite has one writer and no queue for it. Resting this long after each second lets a waiting sign-in through. */
-const SQLITE_REST = { everyMs: 1000, forMs: 110 };
 
 export interface ImportOptions {
   dryRun?: boolean;
@@ -95,7 +92,7 @@ async function writeRows<Row extends object>(
 ): Promise<WriteCounts> {
   const total = { added: 0, updated: 0, unchanged: 0 };
   let written = 0;
-  let restedAt = performance.now();
+  const rest = restBetweenBatches(db);
   for (const batch of spool.batches('write')) {
     const counts = await db.transaction().execute(async (trx) => {
       await takeTurns(trx, IMPORT_LOCK);
@@ -108,10 +105,7 @@ async function writeRows<Row extends object>(
     for (const outcome of ['added', 'updated', 'unchanged'] as const)
       total[outcome] += counts[outcome];
     options.onProgress?.('Wrote', (written += batch.length));
-    if (!isPostgres(db) && performance.now() - restedAt > SQLITE_REST.everyMs) {
-      await pause(SQLITE_REST.forMs);
-      restedAt = performance.now();
-    }
+    await rest();
   }
   return total;
 }

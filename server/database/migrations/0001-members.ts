@@ -24,6 +24,7 @@ export async function up(db: Db): Promise<void> {
     .createTable('members')
     .addColumn('id', key, (c) => c.primaryKey())
     .addColumn('memberNumber', key, (c) => c.notNull().unique())
+    .addColumn('fhirId', key)
     .addColumn('planId', key, (c) => c.notNull().references('plans.id'))
     .addColumn('firstName', 'text', (c) => c.notNull())
     .addColumn('lastName', 'text', (c) => c.notNull())
@@ -35,6 +36,11 @@ export async function up(db: Db): Promise<void> {
     .addColumn('passwordHash', 'text')
     .addColumn('fillVersion', 'integer', (c) => c.notNull().defaultTo(0))
     .addColumn('createdAt', 'bigint', (c) => c.notNull())
+    .execute();
+  await db.schema
+    .createIndex('membersByFhirId')
+    .on('members')
+    .column('fhirId')
     .execute();
   await db.schema
     .createIndex('membersByGuardian')

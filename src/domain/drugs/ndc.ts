@@ -24,6 +24,14 @@ export function readNdc(text: string): Reading<string> {
   return { problem: 'Write the NDC as 11 digits, or with its hyphens.' };
 }
 
+/** Reads the FDA's `0069-4200`, an NDC without its package, as 9 digits. */
+export function readProductCode(text: string): Reading<string> {
+  const [, labeler, product] = /^(\d{4,5})-(\w{3,4})$/.exec(text.trim()) ?? [];
+  return labeler && product
+    ? { value: labeler.padStart(5, '0') + product.padStart(4, '0') }
+    : { problem: 'Write the labeler and product codes, such as 0069-4200.' };
+}
+
 /** The labeler and product digits, which every package size of a product shares. */
 export const productCodeOf = (ndc: string): string => ndc.slice(0, 9);
 

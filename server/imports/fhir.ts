@@ -1,0 +1,139 @@
+import { createReadStream } from 'node:fs';
+import { text } from 'node:stream/consumers';
+
+import { z } from 'zod';
+
+import { readValue, type CellReader } from './cells';
+import { findingOf, RecordError, type Finding } from './importer';
+import { readJsonRecords } from './json-records';
+
+/** A repeating element, which FHIR leaves out when it is empty. */
+export const listOf = <Item extends z.ZodType>(
+  item: Item,
+): z.ZodDefault<z.ZodArray<Item>> => z.array(item).default([]);
+
+export const optionalText = z.string().optional();
+
+export const coding = z.object({
+  system: optionalText,
+  code: optionalText,
+  display: optionalText,
+});
+export const concept = z
+  .object({ coding: listOf(coding), text: optionalText })
+  .optional();
+export const identifier = z.object({
+  type: concept,
+  system: optionalText,
+  value: optionalText,
+});
+
+/** Whether a concept has one of these codes. CMS writes some of its codes as URLs that end in the name. */
+export function hasCode(
+  value: z.infer<typeof concept>,
+  ...codes: string[]
+): boolean {
+  return (value?.coding ?? []).some(({ code = '' }) =>
+    codes.includes(code.slice(code.lastIndexOf('/') + 1).toLowerCase()),
+  );
+}
+
+type Primitive = string | number | undefined;
+
+/** Reads an element by the same rule as a table's cell. */
+export function optional<T>(
+  name: string,
+  value: Primitive,
+  reader: CellReader<T>,
+): T | undefined {
+  const written = String(value ?? '').trim();
+  return written === '' ? undefined : readValue(name, written, reader);
+}
+
+export function required<T>(
+  name: string,
+  value: Primitive,
+  reader: CellReader<T>,
+): T {
+  const read = optional(name, value, reader);
+  if (read === undefined) throw new RecordError(`It has no ${name}.`);
+  return read;
+}
+
+/** How one type of resource becomes rows. */
+export interface FhirFormat<Resource, Row> {
+  resourceType: string;
+  schema: z.ZodType<Resource>;
+  /** Returns the rows, or a reason to skip the resource. Throws `RecordError`. */
+  toRows(resource: Resource): Row[] | string;
+}
+
+export async function isJsonFile(file: string): Promise<boolean> {
+  return /^\s*(\{|\[\s*\{)/.test(
+    await text(createReadStream(file, { end: 1023 })),
+  );
+}
+
+const envelope = z.object({
+  resourceType: z.string(),
+  id: optionalText.catch(undefined),
+  entry: listOf(z.unknown()).catch([]),
+});
+
+const bundleEntry = z.object({ resource: z.unknown().optional() });
+
+function* findingsInEntry<Resource, Row extends object>(
+  where: string,
+  entry: unknown,
+  format: FhirFormat<Resource, Row>,
+): Generator<Finding<Row>> {
+  const resource = bundleEntry.safeParse(entry).data?.resource;
+  if (resource === undefined) yield { skipped: 'an entry with no resource' };
+  else yield* findingsIn(where, resource, format);
+}
+
+function* findingsIn<Resource, Row extends object>(
+  place: string,
+  value: unknown,
+  format: FhirFormat<Resource, Row>,
+): Generator<Finding<Row>> {
+  const { data } = envelope.safeParse(value);
+  if (!data) {
+    yield { where: place, problem: 'It is not FHIR: it has no resourceType.' };
+    return;
+  }
+  if (data.resourceType === 'Bundle') {
+    for (const entry of data.entry)
+      yield* findingsInEntry(place, entry, format);
+    return;
+  }
+  if (data.resourceType !== format.resourceType) {
+    yield { skipped: `not of the type ${format.resourceType}` };
+    return;
+  }
+  const where = data.id ? `${place} (${data.id.slice(0, 64)})` : place;
+  const finding = findingOf(where, () => {
+    const resource = format.schema.safeParse(value);
+    if (resource.success) return format.toRows(resource.data);
+    const [issue] = resource.error.issues;
+    throw new RecordError(`${issue?.path.join('.')}: ${issue?.message}.`);
+  });
+  if ('row' in finding) yield* finding.row.map((row) => ({ where, row }));
+  else yield finding;
+}
+
+/** Streams the resources of a file that holds one, a bundle, or one on each line. */
+export async function* readFhir<Resource, Row extends object>(
+  file: string,
+  format: FhirFormat<Resource, Row>,
+): AsyncGenerator<Finding<Row>> {
+  for await (const { where, path, value } of readJsonRecords(file, [
+    '$',
+    '$.entry.*',
+  ])) {
+    if (path.length > 0) yield* findingsInEntry(where, value, format);
+    else
+      for (const resource of [value].flat())
+        yield* findingsIn(where, resource, format);
+  }
+}
