@@ -1,3 +1,62 @@
-import type { Feature } from '../feature';
+import { yearOf } from '@/domain/shared/calendar';
+import { DONE } from '@/domain/shared/contracts';
+import {
+  addAddress,
+  addCard,
+  chooseDefaultAddress,
+  chooseDefaultCard,
+  editAddress,
+  readWallet,
+  removeAddress,
+  removeCard,
+} from '@/domain/wallet/contracts';
 
-export const wallet: Feature = {};
+import type { Feature } from '../feature';
+import { addressesOf, rewriteAddress, storeAddress } from './addresses';
+import { cardsOf, storeCard, TEST_CARD_NUMBERS } from './cards';
+import { changeWallet, markDefault, removeEntry } from './entries';
+
+const ENTRY_ROUTES = [
+  [removeAddress, removeEntry, 'addresses'],
+  [chooseDefaultAddress, markDefault, 'addresses'],
+  [removeCard, removeEntry, 'paymentMethods'],
+  [chooseDefaultCard, markDefault, 'paymentMethods'],
+] as const;
+
+export const wallet: Feature = {
+  routes(api, services) {
+    const { db } = services;
+    api.handle(readWallet, async ({ caller }) => ({
+      addresses: await addressesOf(db, caller.ownerId),
+      cards: await cardsOf(db, caller.ownerId),
+    }));
+    api.handle(addAddress, ({ caller, body }) =>
+      storeAddress(services, caller.ownerId, body),
+    );
+    api.handle(editAddress, ({ caller, params, body }) =>
+      rewriteAddress(db, caller.ownerId, params.id, body),
+    );
+    api.handle(addCard, ({ caller, body }) =>
+      storeCard(services, caller, body),
+    );
+    for (const [contract, change, table] of ENTRY_ROUTES)
+      api.handle(contract, async ({ caller: { ownerId }, params }) => {
+        await changeWallet(db, ownerId, (trx) =>
+          change(trx, table, ownerId, params.id),
+        );
+        return DONE;
+      });
+  },
+
+  async seedDemo(services, { ids, today }) {
+    for (const ownerId of [ids.dana, ids.sam, ids.ruth])
+      await storeCard(
+        services,
+        { ownerId, today },
+        {
+          number: { digits: TEST_CARD_NUMBERS[0], brand: 'Visa' },
+          expiry: { expMonth: 12, expYear: yearOf(today) + 3 },
+        },
+      );
+  },
+};

@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+
+import {
+  addAddress,
+  addressFormSchema,
+  editAddress,
+  type Address,
+} from '@/domain/wallet/contracts';
+import { call } from '@/infrastructure/api/call';
+import { ActionButton, Sheet } from '@/ui';
+
+import { FormField } from '../shared/form-field';
+import { RefusalNotice } from '../shared/refusal-notice';
+import { useApiForm } from '../shared/use-api-form';
+import { useReloadWallet } from './use-wallet';
+
+const BLANK = { line1: '', line2: '', city: '', state: '', zip: '' };
+
+interface AddressSheetProps {
+  open: boolean;
+  /** Also called after a save. */
+  onClose: () => void;
+  /** Called once `useWallet` shows the address. */
+  onSaved?: (address: Address) => void;
+  /** The address to change, in place of adding one. */
+  editing?: Address;
+}
+
+/** Saves an address of the member's own. Closing the sheet keeps what was typed. */
+export function AddressSheet({
+  open,
+  onClose,
+  onSaved,
+  editing,
+}: AddressSheetProps): ReactElement {
+  const reloadWallet = useReloadWallet();
+  const form = useApiForm(addressFormSchema, editing ?? BLANK, async (body) => {
+    const saved = await (editing
+      ? call(editAddress, { params: { id: editing.id }, body })
+      : call(addAddress, { body }));
+    await reloadWallet();
+    form.reset(editing ? saved : BLANK);
+    onSaved?.(saved);
+    onClose();
+  });
+  return (
+    <Sheet
+      open={open}
+      onClose={onClose}
+      title={editing ? 'Edit address' : 'Add an address'}
+    >
+      <FormField
+        form={form}
+        name="line1"
+        label="Street address"
+        autoComplete="address-line1"
+        next="line2"
+      />
+      <FormField
+        form={form}
+        name="line2"
+        label="Apartment or unit (optional)"
+        autoComplete="address-line2"
+        next="city"
+      />
+      <FormField
+        form={form}
+        name="city"
+        label="City"
+        textContentType="addressCity"
+        autoCapitalize="words"
+        next="state"
+      />
+      <FormField
+        form={form}
+        name="state"
+        label="State"
+        hint="Two letters, like OH."
+        textContentType="addressState"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        next="zip"
+      />
+      <FormField
+        form={form}
+        name="zip"
+        label="ZIP code"
+        kind="digits"
+        autoComplete="postal-code"
+      />
+      <RefusalNotice refusal={form.refusal} />
+      <ActionButton
+        label="Save address"
+        busy={form.busy}
+        onPress={form.submit}
+      />
+    </Sheet>
+  );
+}

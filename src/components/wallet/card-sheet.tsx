@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+
+import {
+  addCard,
+  cardFormSchema,
+  type PaymentMethod,
+} from '@/domain/wallet/contracts';
+import { call } from '@/infrastructure/api/call';
+import { ActionButton, Sheet, Txt } from '@/ui';
+
+import { FormField } from '../shared/form-field';
+import { RefusalNotice } from '../shared/refusal-notice';
+import { useApiForm } from '../shared/use-api-form';
+import { useReloadWallet } from './use-wallet';
+
+interface CardSheetProps {
+  open: boolean;
+  /** Also called after a save. */
+  onClose: () => void;
+  /** Called once `useWallet` shows the card. */
+  onSaved?: (card: PaymentMethod) => void;
+}
+
+/** Adds a card of the member's own. Closing the sheet keeps what was typed. */
+export function CardSheet({
+  open,
+  onClose,
+  onSaved,
+}: CardSheetProps): ReactElement {
+  const reloadWallet = useReloadWallet();
+  const form = useApiForm(
+    cardFormSchema,
+    { number: '', expiry: '' },
+    async (body) => {
+      const saved = await call(addCard, { body });
+      await reloadWallet();
+      form.reset();
+      onSaved?.(saved);
+      onClose();
+    },
+  );
+  return (
+    <Sheet open={open} onClose={onClose} title="Add a card">
+      <FormField
+        form={form}
+        name="number"
+        label="Card number"
+        kind="digits"
+        autoComplete="cc-number"
+        next="expiry"
+      />
+      <FormField
+        form={form}
+        name="expiry"
+        label="Expiration date"
+        kind="date"
+        placeholder="MM/YY"
+        autoComplete="cc-exp"
+      />
+      <Txt look="detail">
+        MailRx stores the number encrypted. This device keeps none of it.
+      </Txt>
+      <RefusalNotice refusal={form.refusal} />
+      <ActionButton label="Save card" busy={form.busy} onPress={form.submit} />
+    </Sheet>
+  );
+}
