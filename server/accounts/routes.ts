@@ -12,6 +12,7 @@ import { DONE } from '@/domain/shared/contracts';
 
 import type { Api } from '../http/api';
 import { deviceOf, lastActivityOf } from '../http/headers';
+import { unbindDevice } from '../push/tokens';
 import type { Services } from '../services';
 import {
   issueBiometricToken,
@@ -46,6 +47,7 @@ export function accountRoutes(api: Api, services: Services): void {
 
   api.handle(logOut, async ({ caller, request }) => {
     await revokeBiometricToken(services.db, caller.memberId, deviceOf(request));
+    await unbindDevice(services.db, caller, deviceOf(request));
     await endSession(services.db, caller.sessionId);
     return DONE;
   });

@@ -1,3 +1,37 @@
-import type { Feature } from '../feature';
+import {
+  answerNewRxAsOperator,
+  answerRenewalAsOperator,
+  moveOrderAsOperator,
+  readCharges,
+  readWaitingWork,
+} from '@/domain/back-office/contracts';
 
-export const backOffice: Feature = {};
+import type { Feature } from '../feature';
+import { moveOrder } from '../orders/move-order';
+import { answerNewRxRequest } from '../prescriptions/new-rx-requests';
+import { answerRenewal } from '../prescriptions/renewals';
+import { addBackOfficeCommands } from './commands';
+import { chargePage } from './ledger';
+import { actorOf } from './operator-guard';
+import { waitingWork } from './waiting-work';
+
+export const backOffice: Feature = {
+  routes(api, services) {
+    api.handle(readWaitingWork, ({ caller, query }) =>
+      waitingWork(services, actorOf(caller), query.status),
+    );
+    api.handle(moveOrderAsOperator, ({ caller, params, body }) =>
+      moveOrder(services, actorOf(caller), params.orderNumber, body),
+    );
+    api.handle(answerRenewalAsOperator, async ({ caller, body }) => ({
+      newRxNumber: await answerRenewal(services, actorOf(caller), body),
+    }));
+    api.handle(answerNewRxAsOperator, ({ caller, params, body }) =>
+      answerNewRxRequest(services, actorOf(caller), params.id, body),
+    );
+    api.handle(readCharges, ({ caller, query }) =>
+      chargePage(services, actorOf(caller), query),
+    );
+  },
+  commands: addBackOfficeCommands,
+};

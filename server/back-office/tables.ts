@@ -1,1 +1,5 @@
-export type BackOfficeTables = Record<never, never>;
+import type { Instant } from '../database/columns';
+
+export interface BackOfficeTables {
+  operatorTokens: { name: string; hash: string; createdAt: Instant };
+}

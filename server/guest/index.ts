@@ -1,3 +1,38 @@
-import type { Feature } from '../feature';
+import type { FastifyRequest } from 'fastify';
 
-export const guest: Feature = {};
+import {
+  previewGuestRefill,
+  readGuestSummary,
+  submitGuestRefill,
+} from '@/domain/guest/contracts';
+
+import type { Feature } from '../feature';
+import { deviceOf } from '../http/headers';
+import { idempotencyKeyOf } from '../orders/idempotency';
+import type { Visitor } from './guest-limits';
+import { orderRefill, previewRefill } from './quick-refill';
+import { summarizeForGuest } from './summary';
+
+const visitorOf = (request: FastifyRequest): Visitor => ({
+  deviceId: deviceOf(request),
+  ip: request.ip,
+});
+
+export const guest: Feature = {
+  routes(api, services) {
+    api.handle(previewGuestRefill, ({ body, request }) =>
+      previewRefill(services, visitorOf(request), body),
+    );
+    api.handle(submitGuestRefill, ({ body, request }) =>
+      orderRefill(
+        services,
+        visitorOf(request),
+        body,
+        idempotencyKeyOf(request),
+      ),
+    );
+    api.handle(readGuestSummary, ({ body, request }) =>
+      summarizeForGuest(services, visitorOf(request), body),
+    );
+  },
+};

@@ -1,3 +1,48 @@
-import type { Feature } from '../feature';
+import {
+  MAILING_INSTRUCTIONS_PATH,
+  readNewRxRequests,
+  readPrescriptions,
+  requestRenewal,
+  submitNewRx,
+} from '@/domain/prescriptions/contracts';
 
-export const prescriptions: Feature = {};
+import type { Feature } from '../feature';
+import { idempotencyKeyOf } from '../orders/idempotency';
+import { prescriptionsImporter } from './import-prescriptions';
+import { mailingInstructions } from './mailing-instructions';
+import { openCabinet } from './medicine-cabinet';
+import { addNewRxRequest, newRxRequestsOf } from './new-rx-requests';
+import { askForRenewal } from './renewals';
+import { seedPrescriptions } from './seed-prescriptions';
+
+const DEMO_ADDRESS = 'MailRx Pharmacy (demo)|PO Box 0000|Sample City, OH 00000';
+
+export const prescriptions: Feature = {
+  routes(api, services) {
+    api.handle(readPrescriptions, async ({ caller }) => ({
+      prescriptions: (await openCabinet(services, caller.ownerId))
+        .prescriptions,
+    }));
+    api.handle(requestRenewal, ({ caller, params }) =>
+      askForRenewal(services, caller, params.id),
+    );
+    api.handle(submitNewRx, ({ caller, body, request }) =>
+      addNewRxRequest(services, caller, body, idempotencyKeyOf(request)),
+    );
+    api.handle(readNewRxRequests, async ({ caller }) => ({
+      requests: await newRxRequestsOf(services.db, caller.ownerId),
+    }));
+
+    const page = mailingInstructions(
+      services.demo ? DEMO_ADDRESS : services.settings.MAILING_ADDRESS,
+    );
+    api.fastify.get(
+      `/api${MAILING_INSTRUCTIONS_PATH}`,
+      { schema: { hide: true } },
+      (_request, reply) =>
+        reply.type('text/html; charset=utf-8').send(page.text),
+    );
+  },
+  importers: { prescriptions: prescriptionsImporter },
+  seedDemo: seedPrescriptions,
+};

@@ -1,3 +1,21 @@
-import type { Feature } from '../feature';
+import { pollPushMessages, registerPushToken } from '@/domain/push/contracts';
+import { DONE } from '@/domain/shared/contracts';
 
-export const push: Feature = {};
+import type { Feature } from '../feature';
+import { deviceOf } from '../http/headers';
+import { pushGatewayJob } from './gateway';
+import { collectMessages, stalePushJob } from './outbox';
+import { bindToken } from './tokens';
+
+export const push: Feature = {
+  routes(api, services) {
+    api.handle(registerPushToken, async ({ caller, body, request }) => {
+      await bindToken(services, caller, deviceOf(request), body);
+      return DONE;
+    });
+    api.handle(pollPushMessages, async ({ caller, body }) => ({
+      messages: await collectMessages(services.db, caller.memberId, body),
+    }));
+  },
+  jobs: [pushGatewayJob, stalePushJob],
+};

@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Fill } from '@/domain/history/contracts';
+import { DAY_MS, shiftDays } from '@/domain/shared/calendar';
+
+import { COURSES } from '../demo/courses';
+import type { Household } from '../demo/household';
+import { demoDrug } from '../demo/seed-drugs';
+import { recordFills } from '../history/record-fills';
+import type { Services } from '../services';
+
+const USUAL = { refills: 2, expiresInDays: 200, renewalPending: false };
+
+/** Dana's levothyroxine has run out of refills, and Ruth's metoprolol has lapsed and awaits its renewal. */
+const UNUSUAL: Record<string, Partial<typeof USUAL>> = {
+  '3456789': { refills: 0 },
+  '7890123': { refills: 0, expiresInDays: -6, renewalPending: true },
+};
+
+export async function seedPrescriptions(
+  { db, now }: Services,
+  { today, ids }: Household,
+): Promise<void> {
+  const fills = (
+    await db
+      .selectFrom('fills')
+      .select('document')
+      .orderBy('fillDate')
+      .execute()
+  ).map((row) => JSON.parse(row.document) as Fill);
+
+  await db.transaction().execute(async (trx) => {
+    for (const { rxNumber, prescriber, ...course } of COURSES) {
+      if (!rxNumber) continue;
+      const terms = { ...USUAL, ...UNUSUAL[rxNumber] };
+      const id = randomUUID();
+      const memberId = ids[course.person];
+      const ownFills = fills.filter((fill) => fill.rxNumber === rxNumber);
+      await trx
+        .insertInto('prescriptions')
+        .values({
+          id,
+          lineageId: id,
+          rxNumber,
+          memberId,
+          ndc: demoDrug(course.drug).ndc,
+          directions: course.directions,
+          quantity: course.quantity,
+          daySupply: course.daySupply,
+          prescriberName: prescriber.name,
+          prescriberPhone: prescriber.phone,
+          refillsRemaining: terms.refills,
+          nextRefillNumber: ownFills.length,
+          lastFillDate: shiftDays(today, -course.lastFillDaysAgo),
+          expiresOn: shiftDays(today, terms.expiresInDays),
+          ...(terms.renewalPending && {
+            renewalStatus: 'pending',
+            renewalRequestedAt: now() - 2 * DAY_MS,
+          }),
+        })
+        .execute();
+      await recordFills(
+        trx,
+        ownFills.map((fill) => ({ ...fill, memberId, prescriptionId: id })),
+      );
+    }
+  });
+}

@@ -1,0 +1,107 @@
+import { PUSH_WORDING, type PushPlatform } from '@/domain/push/contracts';
+import { HOUR_MS } from '@/domain/shared/calendar';
+
+import type { Db } from '../database/engine';
+import type { Job } from '../feature';
+import type { Services } from '../services';
+
+const BATCH = 20;
+const TIMEOUT_MS = 10_000;
+
+/** Longer than the timeout, so that no process retries a message that another is still sending. */
+export const FIRST_RETRY_MS = 30_000;
+
+interface Delivery {
+  messageId: string;
+  tokenId: string;
+  attempts: number;
+  orderId: string;
+  profileId: string;
+  token: string;
+  platform: PushPlatform;
+}
+
+function dueDeliveries(db: Db, now: number): Promise<Delivery[]> {
+  return db
+    .selectFrom('pushDeliveries')
+    .innerJoin('pushMessages as message', 'message.id', 'messageId')
+    .innerJoin('pushTokens', 'pushTokens.id', 'tokenId')
+    .select(['messageId', 'tokenId', 'attempts', 'token', 'platform'])
+    .select(['message.orderId', 'message.memberId as profileId'])
+    .where('nextAttemptAt', '<=', now)
+    .orderBy('nextAttemptAt')
+    .limit(BATCH)
+    .execute();
+}
+
+/** Books the next try before making this one. Only one process wins it, and one that dies loses nothing. */
+async function claim(
+  { db, now }: Services,
+  { messageId, tokenId, attempts }: Delivery,
+): Promise<boolean> {
+  const waitMs = Math.min(FIRST_RETRY_MS * 2 ** attempts, HOUR_MS);
+  const { numUpdatedRows } = await db
+    .updateTable('pushDeliveries')
+    .set({ attempts: attempts + 1, nextAttemptAt: now() + waitMs })
+    .where((eb) => eb.and({ messageId, tokenId, attempts }))
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
+}
+
+async function deliver(
+  services: Services,
+  url: string,
+  delivery: Delivery,
+): Promise<void> {
+  if (!(await claim(services, delivery))) return;
+  const { db, settings } = services;
+  const { messageId, tokenId, token, platform, orderId, profileId } = delivery;
+  const reply = await fetch(url, {
+    method: 'POST',
+    redirect: 'error',
+    signal: AbortSignal.timeout(TIMEOUT_MS),
+    headers: {
+      'content-type': 'application/json',
+      'idempotency-key': `${messageId}.${tokenId}`,
+      ...(settings.PUSH_GATEWAY_TOKEN && {
+        authorization: `Bearer ${settings.PUSH_GATEWAY_TOKEN}`,
+      }),
+    },
+    body: JSON.stringify({
+      token,
+      platform,
+      ...PUSH_WORDING,
+      data: { id: messageId, orderId, profileId },
+    }),
+  });
+  await reply.body?.cancel();
+  if (reply.status === 410)
+    await db.deleteFrom('pushTokens').where('id', '=', tokenId).execute();
+  else if (!reply.ok)
+    throw Object.assign(new Error('The push gateway refused a message.'), {
+      code: `PUSH_GATEWAY_${reply.status}`,
+    });
+  await db
+    .deleteFrom('pushDeliveries')
+    .where((eb) => eb.and({ messageId, tokenId }))
+    .execute();
+}
+
+export const pushGatewayJob: Job = {
+  name: 'send push messages',
+  everyMs: 1000,
+  async run(services) {
+    const url = services.settings.PUSH_GATEWAY_URL;
+    if (!url) return;
+    for (let more = true; more;) {
+      const due = await dueDeliveries(services.db, services.now());
+      const outcomes = await Promise.allSettled(
+        due.map((delivery) => deliver(services, url, delivery)),
+      );
+      // The failure is logged, and a gateway in trouble rests until the next run.
+      for (const outcome of outcomes)
+        if (outcome.status === 'rejected') throw outcome.reason;
+      more = due.length === BATCH;
+    }
+  },
+};
