@@ -25,13 +25,13 @@ const TIMELINE: readonly [status: OrderMove['status'], afterMs: number][] = [
   ['delivered', 3 * DAY_MS],
 ];
 
-/** A shipped order is the one behind its prescription's latest fill. Any other is still at the pharmacy. */
+/** A shipped order is the one behind its prescription's latest fill. Leo has no card, so his order is held. */
 const DEMO_ORDERS = [
   { rxNumber: '1234567', reached: 'delivered' },
   { rxNumber: '2345678', reached: 'shipped' },
   { rxNumber: '5678901', reached: 'delivered' },
   { rxNumber: '6789012', reached: 'delivered' },
-  { rxNumber: '4567890', reached: 'filling' },
+  { rxNumber: '8901234', reached: 'on_hold' },
 ] as const;
 
 /** The history seed has already written the fill, and the prescription's count is what remained after it. */
@@ -75,7 +75,8 @@ export async function seedOrders(
     const course = COURSES.find((entry) => entry.rxNumber === rxNumber);
     if (!course) throw new Error(`The demo has no Rx ${rxNumber}.`);
     const memberId = ids[course.person];
-    const daysAgo = reached === 'filling' ? 0 : course.lastFillDaysAgo;
+    const placedBy = course.person === 'leo' ? ids.dana : memberId;
+    const daysAgo = reached === 'on_hold' ? 0 : course.lastFillDaysAgo;
     const shippedAt = services.now() - daysAgo * DAY_MS;
 
     await inMemberTurn(services, memberId, async (turn) => {
@@ -91,12 +92,13 @@ export async function seedOrders(
         .map((rx) => ({ ...rx, obstacle: null }));
       const id = await createOrder(at(-2 * DAY_MS), {
         memberId,
-        placedBy: memberId,
+        placedBy,
         quote: quoteFor(ordered, 'standard', 0),
         shippingSpeed: 'standard',
         address,
         card: await findUsableCard(turn.db, memberId, today),
       });
+      if (reached === 'on_hold') return;
       const shipment = {
         carrier: 'Demo Post',
         trackingNumber: `DEMO 0000 0000 100${index}`,

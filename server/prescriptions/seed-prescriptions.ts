@@ -11,10 +11,14 @@ import type { Services } from '../services';
 
 const USUAL = { refills: 2, expiresInDays: 200, renewalPending: false };
 
-/** Dana's levothyroxine has run out of refills, and Ruth's metoprolol has lapsed and awaits its renewal. */
+/** By drug. Ruth's alendronate has lapsed, and her metoprolol awaits its renewal. */
 const UNUSUAL: Record<string, Partial<typeof USUAL>> = {
-  '3456789': { refills: 0 },
-  '7890123': { refills: 0, expiresInDays: -6, renewalPending: true },
+  'Alendronate 70 mg': { refills: 0, expiresInDays: -60 },
+  'Metoprolol succinate ER 50 mg': {
+    refills: 0,
+    expiresInDays: 20,
+    renewalPending: true,
+  },
 };
 
 export async function seedPrescriptions(
@@ -30,9 +34,14 @@ export async function seedPrescriptions(
   ).map((row) => JSON.parse(row.document) as Fill);
 
   await db.transaction().execute(async (trx) => {
-    for (const { rxNumber, prescriber, ...course } of COURSES) {
+    for (const { prescriber, ...course } of COURSES) {
+      const unusual = UNUSUAL[course.drug];
+      const { ndc } = demoDrug(course.drug);
+      const rxNumber =
+        course.rxNumber ??
+        (unusual && fills.filter((fill) => fill.ndc === ndc).at(-1)?.rxNumber);
       if (!rxNumber) continue;
-      const terms = { ...USUAL, ...UNUSUAL[rxNumber] };
+      const terms = { ...USUAL, ...unusual };
       const id = randomUUID();
       const memberId = ids[course.person];
       const ownFills = fills.filter((fill) => fill.rxNumber === rxNumber);
@@ -43,7 +52,7 @@ export async function seedPrescriptions(
           lineageId: id,
           rxNumber,
           memberId,
-          ndc: demoDrug(course.drug).ndc,
+          ndc,
           directions: course.directions,
           quantity: course.quantity,
           daySupply: course.daySupply,

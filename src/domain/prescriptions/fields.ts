@@ -19,7 +19,7 @@ export const rxNumberInput = typedText(
   'Enter the Rx number from the label.',
 );
 
-export const prescriberPhoneInput = typedText((text) => {
+export const prescriberPhoneInput = typedText<string>((text) => {
   const digits = /^(?:\+?1)?(\d{10})$/.exec(text.replace(/[\s().-]/g, ''))?.[1];
   return digits
     ? { value: digits }
