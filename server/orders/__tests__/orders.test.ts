@@ -35,7 +35,7 @@ test('acceptance check 4: cancelling gives the refill back once, and is refused 
     refillsRemaining: 1,
     openOrder: { id: placed.id },
   });
-  for (const _try of [1, 2])
+  for (let attempt = 0; attempt < 2; attempt++)
     expect((await dana.post(`/orders/${placed.id}/cancel`)).body.status).toBe(
       'cancelled',
     );
