@@ -1,3 +1,45 @@
-import type { Feature } from '../feature';
+import {
+  changeEmail,
+  changePassword,
+  confirmReset,
+  readAccount,
+  readIdCard,
+  requestReset,
+} from '@/domain/account-settings/contracts';
+import { DONE } from '@/domain/shared/contracts';
 
-export const accountSettings: Feature = {};
+import type { Feature } from '../feature';
+import { setEmail, setPassword, signInDetailsOf } from './credentials';
+import { idCardOf } from './id-card';
+import { servePlanInformation } from './plan-information';
+import { resetPassword, sendResetCode } from './reset-password';
+
+export const accountSettings: Feature = {
+  routes(api, services) {
+    api.handle(readAccount, async ({ caller }) => {
+      const { username, email } = await signInDetailsOf(
+        services.db,
+        caller.memberId,
+      );
+      return { username, email };
+    });
+    api.handle(changeEmail, async ({ caller, body, request }) => {
+      await setEmail(services, request.log, caller.memberId, body);
+      return DONE;
+    });
+    api.handle(changePassword, ({ caller, body, request }) =>
+      setPassword(services, request.log, caller.memberId, body),
+    );
+    api.handle(requestReset, async ({ body, request }) => {
+      await sendResetCode(services, body.username, request);
+      return DONE;
+    });
+    api.handle(confirmReset, ({ body, request }) =>
+      resetPassword(services, body, request),
+    );
+    api.handle(readIdCard, async ({ caller }) => ({
+      card: await idCardOf(services.db, caller.ownerId),
+    }));
+    servePlanInformation(api.fastify, services.settings);
+  },
+};

@@ -1,6 +1,7 @@
 import type { Flag, Instant } from '../database/columns';
+import type { FamilyTables } from '../family/tables';
 
-export interface WalletTables {
+export interface WalletTables extends FamilyTables {
   paymentMethods: {
     id: string;
     memberId: string;

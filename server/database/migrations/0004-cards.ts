@@ -22,4 +22,21 @@ export async function up(db: Db): Promise<void> {
     .on('paymentMethods')
     .column('memberId')
     .execute();
+
+  await db.schema
+    .createTable('familyInvitations')
+    .addColumn('id', key, (c) => c.primaryKey())
+    .addColumn('ownerId', key, (c) => c.notNull().references('members.id'))
+    .addColumn('memberNumber', key, (c) => c.notNull())
+    .addColumn('dob', key, (c) => c.notNull())
+    .addColumn('scope', 'text', (c) => c.notNull())
+    .addColumn('declined', 'integer', (c) => c.notNull())
+    .addColumn('expiresAt', 'bigint', (c) => c.notNull())
+    .addUniqueConstraint('oneInvitationPerPair', ['ownerId', 'memberNumber'])
+    .execute();
+  await db.schema
+    .createIndex('familyInvitationsByInvitee')
+    .on('familyInvitations')
+    .column('memberNumber')
+    .execute();
 }

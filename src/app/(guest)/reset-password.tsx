@@ -1,0 +1,1 @@
+export { ResetPasswordPage as default } from '@/components/reset-password/reset-password-page';

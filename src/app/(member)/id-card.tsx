@@ -1,0 +1,1 @@
+export { IdCardPage as default } from '@/components/id-card/id-card-page';

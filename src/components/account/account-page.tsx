@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { formatDate } from '@/domain/shared/calendar';
+import { fullName } from '@/domain/shared/wording';
+import { signOut } from '@/infrastructure/session/lifecycle';
+import { ActionButton, Column, Fact, LinkCard, Page, Panel, Txt } from '@/ui';
+
+import { BiometricSwitch } from '../session/biometric-switch';
+import { useHousehold } from '../session/session-context';
+import { ConnectionNotice } from '../shared/connection-notice';
+import { useAccount } from './use-account';
+
+const SECTIONS = [
+  {
+    href: '/account/addresses',
+    icon: 'home-outline',
+    title: 'Addresses',
+    detail: 'Where your medicines ship',
+  },
+  {
+    href: '/account/cards',
+    icon: 'wallet-outline',
+    title: 'Payment cards',
+    detail: 'How you pay for orders',
+  },
+  {
+    href: '/account/family',
+    icon: 'people-outline',
+    title: 'Family access',
+    detail: 'Who can see whose records',
+  },
+  {
+    href: '/account/email',
+    icon: 'mail-outline',
+    title: 'Change email',
+    detail: 'Where reset codes go',
+  },
+  {
+    href: '/account/password',
+    icon: 'key-outline',
+    title: 'Change password',
+    detail: 'For the app and the website',
+  },
+] as const;
+
+/** Always the member's own account, whichever profile the rest of the app is showing. */
+export function AccountPage(): ReactElement {
+  const { self } = useHousehold();
+  const { data: account } = useAccount();
+  return (
+    <Page title="Account">
+      <ConnectionNotice what="Changing your account" />
+      <Panel title={fullName(self)}>
+        <Fact label="Member ID" value={self.memberId} />
+        <Fact label="Date of birth" value={formatDate(self.dob)} />
+        <Fact label="Plan" value={self.plan.name} />
+        {account && (
+          <>
+            <Fact label="Username" value={account.username} />
+            <Fact label="Email" value={account.email} />
+          </>
+        )}
+        <Txt look="detail">
+          Your name and date of birth come from your health plan. Call the plan
+          to correct them.
+        </Txt>
+      </Panel>
+      <Column gap="m">
+        {SECTIONS.map(({ href, ...card }) => (
+          <LinkCard key={href} {...card} onPress={() => router.push(href)} />
+        ))}
+      </Column>
+      <Panel title="This device">
+        <BiometricSwitch />
+        <ActionButton
+          label="Sign out"
+          kind="secondary"
+          icon="log-out-outline"
+          onPress={() => void signOut()}
+        />
+      </Panel>
+    </Page>
+  );
+}

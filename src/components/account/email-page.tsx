@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+
+import { changeEmail } from '@/domain/account-settings/contracts';
+import { call } from '@/infrastructure/api/call';
+import { ActionButton, goBack, Page, showSnack, Txt } from '@/ui';
+
+import { ConnectionNotice } from '../shared/connection-notice';
+import { FormField } from '../shared/form-field';
+import { RefusalNotice } from '../shared/refusal-notice';
+import { useApiForm } from '../shared/use-api-form';
+import { useConnected } from '../shared/use-connected';
+import { useAccount } from './use-account';
+
+export function EmailPage(): ReactElement {
+  const account = useAccount();
+  const form = useApiForm(
+    changeEmail.body,
+    { email: '', currentPassword: '' },
+    async (body) => {
+      await call(changeEmail, { body });
+      await account.refetch();
+      showSnack('Your email address is changed.');
+      goBack();
+    },
+  );
+  return (
+    <Page title="Change email">
+      <ConnectionNotice what="Changing your email" />
+      <Txt>
+        Password reset codes go to{' '}
+        {account.data?.email ?? 'the address on your account'}.
+      </Txt>
+      <FormField
+        form={form}
+        name="email"
+        label="New email"
+        kind="email"
+        next="currentPassword"
+      />
+      <FormField
+        form={form}
+        name="currentPassword"
+        label="Current password"
+        kind="password"
+      />
+      <RefusalNotice refusal={form.refusal} />
+      <ActionButton
+        label="Save email"
+        busy={form.busy}
+        disabled={!useConnected()}
+        onPress={form.submit}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+
+import { changePassword } from '@/domain/account-settings/contracts';
+import { PASSWORD_RULE } from '@/domain/accounts/fields';
+import { call } from '@/infrastructure/api/call';
+import { acceptTokens } from '@/infrastructure/session/lifecycle';
+import { ActionButton, goBack, Page, showSnack, Txt } from '@/ui';
+
+import { ConnectionNotice } from '../shared/connection-notice';
+import { FormField } from '../shared/form-field';
+import { RefusalNotice } from '../shared/refusal-notice';
+import { useApiForm } from '../shared/use-api-form';
+import { useConnected } from '../shared/use-connected';
+
+export function PasswordPage(): ReactElement {
+  const form = useApiForm(
+    changePassword.body,
+    { currentPassword: '', password: '' },
+    async (body) => {
+      const tokens = await call(changePassword, { body });
+      goBack();
+      await acceptTokens(tokens, { passwordChanged: true });
+      showSnack('Your password is changed.');
+    },
+  );
+  return (
+    <Page title="Change password">
+      <ConnectionNotice what="Changing your password" />
+      <Txt>
+        A new password signs you out on every other device, and turns off
+        biometric sign-in.
+      </Txt>
+      <FormField
+        form={form}
+        name="currentPassword"
+        label="Current password"
+        kind="password"
+        next="password"
+      />
+      <FormField
+        form={form}
+        name="password"
+        label="New password"
+        kind="newPassword"
+        hint={PASSWORD_RULE}
+      />
+      <RefusalNotice refusal={form.refusal} />
+      <ActionButton
+        label="Save password"
+        busy={form.busy}
+        disabled={!useConnected()}
+        onPress={form.submit}
+      />
+    </Page>
+  );
+}

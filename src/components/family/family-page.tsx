@@ -1,0 +1,93 @@
+import { useState, type ReactElement } from 'react';
+
+import type { Family } from '@/domain/family/contracts';
+import { isAdult } from '@/domain/shared/calendar';
+import { ActionButton, Page, Txt } from '@/ui';
+
+import { Loaded } from '../account/loaded';
+import { useHousehold } from '../session/session-context';
+import { ConnectionNotice } from '../shared/connection-notice';
+import { useConnected } from '../shared/use-connected';
+import {
+  DelegatePanel,
+  OwnerPanel,
+  ReceivedInvitationPanel,
+  SentInvitationPanel,
+} from './family-panels';
+import { InviteSheet } from './invite-sheet';
+import { useFamily } from './use-family';
+
+function FamilyLists({
+  invitationsReceived,
+  invitationsSent,
+  delegates,
+  owners,
+}: Family): ReactElement {
+  return (
+    <>
+      <ConnectionNotice what="Changing family access" />
+      {invitationsReceived.length > 0 && (
+        <Txt look="heading">Invitations for me</Txt>
+      )}
+      {invitationsReceived.map((invitation) => (
+        <ReceivedInvitationPanel key={invitation.id} {...invitation} />
+      ))}
+
+      <Txt look="heading">Who can see my records</Txt>
+      {delegates.length === 0 && <Txt look="detail">Only you.</Txt>}
+      {delegates.map((delegate) => (
+        <DelegatePanel key={delegate.id} {...delegate} />
+      ))}
+
+      {invitationsSent.length > 0 && (
+        <Txt look="heading">Invitations I sent</Txt>
+      )}
+      {invitationsSent.map((invitation) => (
+        <SentInvitationPanel key={invitation.id} {...invitation} />
+      ))}
+
+      <Txt look="heading">Whose records I can see</Txt>
+      {owners.length === 0 && (
+        <Txt look="detail">
+          Only your own. To help someone else, ask them to invite you from their
+          account.
+        </Txt>
+      )}
+      {owners.map((owner) => (
+        <OwnerPanel key={owner.profileId} {...owner} />
+      ))}
+    </>
+  );
+}
+
+export function FamilyPage(): ReactElement {
+  const { self, today } = useHousehold();
+  const family = useFamily();
+  const connected = useConnected();
+  const [inviting, setInviting] = useState(false);
+  return (
+    <Page
+      title="Family access"
+      onRefresh={family.refetch}
+      footer={
+        isAdult(self.dob, today) ? (
+          <ActionButton
+            label="Share my records"
+            icon="person-add-outline"
+            disabled={!connected}
+            onPress={() => setInviting(true)}
+          />
+        ) : (
+          <Txt look="detail" centered>
+            You must be 18 or older to share your records.
+          </Txt>
+        )
+      }
+    >
+      <Loaded what="family access" query={family}>
+        {(lists) => <FamilyLists {...lists} />}
+      </Loaded>
+      <InviteSheet open={inviting} onClose={() => setInviting(false)} />
+    </Page>
+  );
+}

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+
+import {
+  grantScopeSchema,
+  invitationSchema,
+  inviteRelative,
+} from '@/domain/family/contracts';
+import { call } from '@/infrastructure/api/call';
+import { ActionButton, Column, OptionRow, Sheet, showSnack, Txt } from '@/ui';
+
+import { FormField } from '../shared/form-field';
+import { RefusalNotice } from '../shared/refusal-notice';
+import { useApiForm } from '../shared/use-api-form';
+import { SCOPE_WORDS } from './scope-words';
+import { useReloadFamily } from './use-family';
+
+export function InviteSheet({
+  open,
+  onClose,
+}: {
+  open: boolean;
+  onClose: () => void;
+}): ReactElement {
+  const reload = useReloadFamily();
+  const form = useApiForm(
+    invitationSchema,
+    { memberId: '', dob: '', scope: 'view' },
+    async (body) => {
+      await call(inviteRelative, { body });
+      await reload();
+      form.reset();
+      onClose();
+      showSnack(
+        'If those details match a member, they can now accept under Family access.',
+      );
+    },
+  );
+  const { field } = useController({ control: form.control, name: 'scope' });
+  return (
+    <Sheet open={open} onClose={onClose} title="Share my records">
+      <Txt>
+        Invite another adult member. They see nothing until they accept, and you
+        can stop at any time.
+      </Txt>
+      <FormField
+        form={form}
+        name="memberId"
+        label="Their member ID"
+        kind="memberId"
+        next="dob"
+      />
+      <FormField
+        form={form}
+        name="dob"
+        label="Their date of birth"
+        kind="date"
+        autoComplete="off"
+        onSubmitEditing={undefined}
+      />
+      <Column role="radiogroup" aria-label="What they can do">
+        <Txt look="strong">What they can do</Txt>
+        {grantScopeSchema.options.map((scope) => (
+          <OptionRow
+            key={scope}
+            kind="radio"
+            {...SCOPE_WORDS[scope]}
+            checked={field.value === scope}
+            onPress={() => field.onChange(scope)}
+          />
+        ))}
+      </Column>
+      <RefusalNotice refusal={form.refusal} />
+      <ActionButton
+        label="Send invitation"
+        busy={form.busy}
+        onPress={form.submit}
+      />
+    </Sheet>
+  );
+}

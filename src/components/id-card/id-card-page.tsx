@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+
+import { savedIdCard } from '@/infrastructure/id-card/saved-id-card';
+import { Page, Panel, Placeholder, Txt } from '@/ui';
+
+import { useHousehold } from '../session/session-context';
+import { CallButton } from '../shared/call-button';
+import { Freshness } from '../shared/freshness';
+import { NotLoaded } from '../shared/not-loaded';
+import { useSaved } from '../shared/use-saved';
+import { CardFace } from './card-face';
+
+function NoCard(): ReactElement {
+  return (
+    <Placeholder
+      icon="card-outline"
+      title="This plan has no card in MailRx"
+      text="At the pharmacy, show the card that your health plan sent you."
+    />
+  );
+}
+
+function SavedCard({ profileId }: { profileId: string }): ReactElement {
+  const saved = useSaved(savedIdCard, profileId);
+  if (!saved.value) return <NotLoaded what="the ID card" state={saved} />;
+  const { card } = saved.value;
+  if (!card) return <NoCard />;
+  return (
+    <>
+      <CardFace card={card} />
+      <Freshness state={saved} />
+      {card.helpPhone ? (
+        <Panel title="Questions at the counter?">
+          <Txt>You or the pharmacist can call the plan.</Txt>
+          <CallButton phone={card.helpPhone} who="the plan's help line" />
+        </Panel>
+      ) : null}
+    </>
+  );
+}
+
+export function IdCardPage(): ReactElement {
+  const { active } = useHousehold();
+  return (
+    <Page title="ID card">
+      {active.plan.showIdCard ? (
+        <SavedCard profileId={active.id} />
+      ) : (
+        <NoCard />
+      )}
+    </Page>
+  );
+}
