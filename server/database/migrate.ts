@@ -5,7 +5,7 @@ import { MIGRATIONS } from './migrations';
  * Applies the missing migrations in one transaction, so a failure leaves the schema as it was.
  * Kysely's own migrator uses no transaction on SQLite, and no lock between processes.
  */
-export async function migrate(db: Db): Promise<void> {
+export async function migrate(db: Db, migrations = MIGRATIONS): Promise<void> {
   await db.transaction().execute(async (trx) => {
     await takeTurns(trx, 'migrations');
     await trx.schema
@@ -16,12 +16,12 @@ export async function migrate(db: Db): Promise<void> {
     const applied = (
       await trx.selectFrom('migrations').select('version').execute()
     ).length;
-    if (applied > MIGRATIONS.length) {
+    if (applied > migrations.length) {
       throw new Error(
-        `The database has format ${applied}, and this release reads up to ${MIGRATIONS.length}. Install a newer release.`,
+        `The database has format ${applied}, and this release reads up to ${migrations.length}. Install a newer release.`,
       );
     }
-    for (const [index, up] of MIGRATIONS.entries()) {
+    for (const [index, up] of migrations.entries()) {
       if (index < applied) continue;
       await up(trx);
       await trx

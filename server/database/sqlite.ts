@@ -1,28 +1,35 @@
 import { closeSync, openSync } from 'node:fs';
+import { setTimeout as pause } from 'node:timers/promises';
 
 import Sqlite from 'better-sqlite3';
 import {
-  CompiledQuery,
+  sql,
   SqliteDialect,
   SqliteDriver,
-  type DatabaseConnection,
   type Dialect,
   type Driver,
   type SqliteDatabase,
   type SqliteStatement,
 } from 'kysely';
 
-const MOST_CACHED_STATEMENTS = 500;
+import { isPostgres, type Db } from './engine';
 
-function connect(file: string): SqliteDatabase {
+const MOST_CACHED_STATEMENTS = 500;
+const LOCK_WAIT_MS = 10_000;
+const MAPPED_BYTES = 2 * 1024 ** 3;
+
+function connect(file: string): Sqlite.Database {
   // SQLite would create the file readable by everyone. Its journal copies this mode.
   if (file !== ':memory:') closeSync(openSync(file, 'a', 0o600));
-  const sqlite = new Sqlite(file, { timeout: 10_000 });
+  const sqlite = new Sqlite(file, { timeout: LOCK_WAIT_MS });
   sqlite.pragma('journal_mode = WAL');
   // The WAL default can lose acknowledged commits in a power cut.
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
+  return sqlite;
+}
 
+function cachingStatements(sqlite: Sqlite.Database): SqliteDatabase {
   const statements = new Map<string, SqliteStatement>();
   return {
     close: () => sqlite.close(),
@@ -38,20 +45,45 @@ function connect(file: string): SqliteDatabase {
   };
 }
 
-/** Takes the write lock at once. A plain BEGIN fails when another process writes between its read and its write. */
-class ImmediateDriver extends SqliteDriver {
-  override async beginTransaction(
-    connection: DatabaseConnection,
-  ): Promise<void> {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+/**
+ * Takes the write lock at once: a plain BEGIN fails when another process writes between its read and its write.
+ * SQLite's own waiting would block the event loop, and asks too seldom to get in between an import's batches.
+ */
+async function beginImmediate(sqlite: Sqlite.Database): Promise<void> {
+  const deadline = performance.now() + LOCK_WAIT_MS;
+  for (;;) {
+    try {
+      sqlite.exec('pragma busy_timeout = 0; begin immediate');
+      return;
+    } catch (error) {
+      const busy = /^SQLITE_BUSY/.test(
+        String(Reflect.get(Object(error), 'code')),
+      );
+      if (!busy || performance.now() > deadline) throw error;
+    } finally {
+      sqlite.exec(`pragma busy_timeout = ${LOCK_WAIT_MS}`);
+    }
+    await pause(1);
   }
 }
 
 export function sqliteDialect(file: string): Dialect {
-  const config = { database: connect(file) };
+  const sqlite = connect(file);
+  const config = { database: cachingStatements(sqlite) };
+  class ImmediateDriver extends SqliteDriver {
+    override beginTransaction(): Promise<void> {
+      return beginImmediate(sqlite);
+    }
+  }
   return new (class extends SqliteDialect {
     override createDriver(): Driver {
       return new ImmediateDriver(config);
     }
   })(config);
+}
+
+/** Reads SQLite's file in place, without copying each page. For the server only: an import would hold all it touched. */
+export async function mapIntoMemory(db: Db): Promise<void> {
+  if (!isPostgres(db))
+    await sql`pragma mmap_size = ${sql.lit(MAPPED_BYTES)}`.execute(db);
 }

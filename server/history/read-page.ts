@@ -1,9 +1,11 @@
+import { sql } from 'kysely';
+
 import type { Fill } from '@/domain/history/contracts';
 import { DEFAULT_RANGE, spanOfRange } from '@/domain/history/date-range';
 import type { CalendarDate } from '@/domain/shared/calendar';
 
 import type { Actor } from '../accounts/guard';
-import type { Db } from '../database/engine';
+import { isPostgres, type Db } from '../database/engine';
 import { precompile } from '../database/precompile';
 import { fieldProblem, notFound } from '../http/problem';
 
@@ -20,8 +22,8 @@ const selectPage = precompile(
       beforeId: string;
       rows: number;
     },
-  ) =>
-    db
+  ) => {
+    const page = db
       .selectFrom('fills')
       .select('document')
       .where('memberId', '=', args.memberId)
@@ -35,8 +37,28 @@ const selectPage = precompile(
       )
       .orderBy('fillDate', 'desc')
       .orderBy('id', 'desc')
-      .limit(args.rows),
+      // SQLite plans a statement again whenever its limit is a bare parameter.
+      .limit(sql<number>`cast(${args.rows} as integer)`);
+    // Both databases join a lone subquery's rows in its order. SQLite can hand them over as bytes, never decoded.
+    const joined = sql<string | null>`string_agg(document, ',')`;
+    const documents = isPostgres(db)
+      ? joined
+      : sql<Buffer | null>`cast(${joined} as blob)`;
+    return db
+      .selectFrom(page.as('page'))
+      .select((eb) => [
+        eb.fn.countAll<number>().as('count'),
+        sql<string | Buffer | null>`${documents}`.as('documents'),
+      ]);
+  },
 );
+
+/** Every document starts so, and no JSON string can hold these bare quotes. */
+const DOCUMENT_START = Buffer.from('{"id":"');
+const PAGE_START = Buffer.from('{"fills":[');
+
+const lastDocumentAt = (documents: Buffer): number =>
+  documents.lastIndexOf(DOCUMENT_START);
 
 export interface PageQuery {
   from?: CalendarDate;
@@ -68,7 +90,7 @@ export async function renderFillPage(
   db: Db,
   { ownerId, today }: Actor,
   query: PageQuery,
-): Promise<string> {
+): Promise<Buffer> {
   const to = query.to ?? today;
   const from = query.from ?? spanOfRange(DEFAULT_RANGE, to).from ?? to;
   if (query.to && from > to)
@@ -82,20 +104,29 @@ export async function renderFillPage(
     ? readCursor(query.cursor)
     : { from, beforeDate: to, beforeId: AFTER_EVERY_ID };
 
-  const rows = await selectPage(db, {
+  const [page] = await selectPage(db, {
     memberId: ownerId,
     ...start,
     rows: query.limit + 1,
   });
-  const documents = rows.slice(0, query.limit).map((row) => row.document);
+  const joined = page?.documents ?? '';
+  let documents = typeof joined === 'string' ? Buffer.from(joined) : joined;
   let nextCursor = null;
-  if (rows.length > query.limit) {
-    const last = JSON.parse(documents.at(-1) ?? '') as Fill;
+  if (page && page.count > query.limit) {
+    // The extra row only shows that there is another page.
+    documents = documents.subarray(0, lastDocumentAt(documents) - 1);
+    const last = JSON.parse(
+      documents.toString('utf8', lastDocumentAt(documents)),
+    ) as Fill;
     nextCursor = Buffer.from(
       `${start.from}_${last.fillDate}_${last.id}`,
     ).toString('base64url');
   }
-  return `{"fills":[${documents.join(',')}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+  return Buffer.concat([
+    PAGE_START,
+    documents,
+    Buffer.from(`],"nextCursor":${JSON.stringify(nextCursor)}}`),
+  ]);
 }
 
 export async function renderFill(

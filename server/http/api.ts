@@ -14,9 +14,16 @@ import {
 import type { Services } from '../services';
 import { describeRoute } from './openapi';
 
+const API_HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'strict-transport-security': 'max-age=31536000; includeSubDomains',
+  'x-content-type-options': 'nosniff',
+};
+
 /** A reply that is already JSON, and is sent without being checked against its contract. */
 export class RenderedJson {
-  constructor(readonly text: string) {}
+  constructor(readonly text: string | Buffer) {}
 }
 
 type CallerOf<E extends Endpoint> = E['access'] extends 'open'
@@ -61,7 +68,7 @@ export function createApi(fastify: FastifyInstance, services: Services): Api {
         url: `/api${contract.path}`,
         schema: describeRoute(contract),
         async onRequest(request, reply) {
-          reply.header('cache-control', 'no-store');
+          reply.headers(API_HEADERS);
           if (access === 'operator')
             request.caller = await authorizeOperator(services, request);
           else if (access !== 'open')

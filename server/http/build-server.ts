@@ -11,6 +11,7 @@ import { sql } from 'kysely';
 
 import { healthCheck } from '@/domain/shared/contracts';
 
+import { mapIntoMemory } from '../database/sqlite';
 import { FEATURES } from '../features';
 import type { Services } from '../services';
 import { createApi } from './api';
@@ -47,27 +48,33 @@ export async function buildServer(
   fastify.setErrorHandler(replyWithProblem);
   acceptJsonBodies(fastify);
   logRequests(fastify);
-  await fastify.register(helmet, {
-    contentSecurityPolicy: {
-      directives: {
-        upgradeInsecureRequests: null,
-        frameAncestors: ["'none'"],
-        connectSrc: ["'self'"],
-      },
-    },
-  });
   await fastify.register(compress, {
     encodings: ['gzip'],
     globalDecompression: false,
   });
   await serveOpenApi(fastify);
 
-  const api = createApi(fastify, services);
-  api.handle(healthCheck, async () => {
+  await mapIntoMemory(services.db);
+
+  // Helmet builds its policy anew for each request, so it covers pages and images, and the API sets fixed headers.
+  const { handle } = createApi(fastify, services);
+  handle(healthCheck, async () => {
     await sql`select 1`.execute(services.db);
     return { status: 'ok' as const, demo: services.demo };
   });
-  for (const feature of FEATURES) feature.routes?.(api, services);
-  await serveWebApp(fastify, webRoot);
+  await fastify.register(async (pages) => {
+    await pages.register(helmet, {
+      contentSecurityPolicy: {
+        directives: {
+          upgradeInsecureRequests: null,
+          frameAncestors: ["'none'"],
+          connectSrc: ["'self'"],
+        },
+      },
+    });
+    for (const feature of FEATURES)
+      feature.routes?.({ handle, fastify: pages }, services);
+    await serveWebApp(pages, webRoot);
+  });
   return fastify;
 }

@@ -36,13 +36,15 @@ export function loggerOptions(
 /** Logs the route's pattern, never the URL. Successes are logged at `debug`. */
 export function logRequests(fastify: FastifyInstance): void {
   fastify.addHook('onResponse', (request, reply, done) => {
-    const entry = {
-      method: request.method,
-      route: request.routeOptions.url,
-      status: reply.statusCode,
-      ms: Math.round(reply.elapsedTime),
-    };
-    request.log[reply.statusCode >= 400 ? 'info' : 'debug'](entry, 'request');
+    if (reply.statusCode >= 400 || fastify.log.level === 'debug') {
+      const entry = {
+        method: request.method,
+        route: request.routeOptions.url,
+        status: reply.statusCode,
+        ms: Math.round(reply.elapsedTime),
+      };
+      request.log[reply.statusCode >= 400 ? 'info' : 'debug'](entry, 'request');
+    }
     done();
   });
 }

@@ -8,7 +8,10 @@ import { readCents, readDecimal } from '@/domain/shared/read-number';
 import type { CellReader } from './cells';
 
 export const text: CellReader<string> = (cell) => ({
-  value: cell.replace(/\s+/g, ' ').normalize(),
+  value: cell
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim()
+    .normalize(),
 });
 
 /** Text that names something, which a spreadsheet may have rounded as a number. */
@@ -44,7 +47,12 @@ export function checked<T>(
 const EARLIEST_ZONE = 'Pacific/Guam';
 
 export function date(kind: DateKind): CellReader<CalendarDate> {
-  const read: CellReader<CalendarDate> = (cell) => readDate(cell, kind);
+  const read: CellReader<CalendarDate> = (cell) =>
+    /^\d\d?\.\d\d?\.\d/.test(cell)
+      ? {
+          problem: 'A date with dots may be day first. Write it as YYYY-MM-DD.',
+        }
+      : readDate(cell, kind);
   return kind === 'future'
     ? read
     : checked(

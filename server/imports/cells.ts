@@ -63,7 +63,9 @@ export class Cells {
     // `="007"` is how an export keeps a spreadsheet from dropping leading zeros.
     const text = (this.values[position] ?? '')
       .trim()
-      .replace(/^="(.*)"$/, '$1');
+      .replace(/^="(.*)"$/, '$1')
+      // Data-frame tools write the whole numbers of a column with gaps so, IDs included.
+      .replace(/^(-?\d+)\.0$/, '$1');
     return text === '' ? null : readValue(name, text, reader);
   }
 

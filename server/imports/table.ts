@@ -100,6 +100,21 @@ export async function* readRecords(
   }
 }
 
+/** A spreadsheet's closing row: `Total` in the first cell, and no other required cell filled in. */
+function isTotalsRow(
+  values: readonly string[],
+  columns: Columns,
+  { required }: TableFormat<unknown>,
+): boolean {
+  return (
+    /^\s*(grand )?totals?:?\s*$/i.test(values[0] ?? '') &&
+    required.every((name) => {
+      const position = columns.positionOf(name);
+      return !position || !values[position]?.trim();
+    })
+  );
+}
+
 export async function* readTable<Row extends object>(
   file: string,
   formats: readonly TableFormat<Row>[],
@@ -131,6 +146,7 @@ export async function* readTable<Row extends object>(
     )
       continue;
     yield findingOf(`Row ${rowNumber}`, () => {
+      if (isTotalsRow(values, columns, format)) return 'a row of totals';
       if (
         values.length < width ||
         values.slice(header.length).some((value) => value.trim() !== '')

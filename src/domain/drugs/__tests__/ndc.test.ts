@@ -1,0 +1,60 @@
+import { assert, constantFrom, integer, property, string } from 'fast-check';
+
+import { splitDescription } from '../description';
+import { formatNdc, readNdc } from '../ndc';
+
+const RUNS = { seed: 11, numRuns: 500 };
+
+test.each([
+  ['0777-3105-02', '00777310502'],
+  ['12345-678-90', '12345067890'],
+  ['12345-6789-1', '12345678901'],
+  ['2143380', '00002143380'],
+])('%s is the NDC %s', (text, value) => {
+  expect(readNdc(text)).toEqual({ value });
+});
+
+test('an NDC survives its hyphens, and a spreadsheet never turns it into another', () => {
+  assert(
+    property(integer({ min: 2e6, max: 99_999_999_999 }), (number) => {
+      const ndc = String(number).padStart(11, '0');
+      expect(readNdc(formatNdc(ndc))).toEqual({ value: ndc });
+      expect(readNdc(String(number)).value).toBe(
+        String(number).length === 10 ? undefined : ndc,
+      );
+    }),
+    RUNS,
+  );
+});
+
+test('any text reads as 11 digits or a problem', () => {
+  assert(
+    property(
+      string({ unit: constantFrom('0', '12', '3456', '-', ' ', 'x') }),
+      (text) => {
+        const { value, problem } = readNdc(text);
+        expect(problem !== undefined || /^\d{11}$/.test(value)).toBe(true);
+      },
+    ),
+    RUNS,
+  );
+});
+
+test.each([
+  ['METFORMIN HCL ER 500 MG TABLET', 'Metformin HCL ER', '500 mg', 'tablet'],
+  ['CEPHALEXIN 125 MG/5 ML SUSP', 'Cephalexin', '125 mg/5 mL', 'susp'],
+  [
+    'GLYBURIDE-METFORMIN 2.5-500 MG',
+    'Glyburide-Metformin',
+    '2.5-500 mg',
+    undefined,
+  ],
+  [
+    'TRIPLE ANTIBIOTIC OINTMENT',
+    'Triple Antibiotic Ointment',
+    undefined,
+    undefined,
+  ],
+])('%s splits into name, strength and form', (text, name, strength, form) => {
+  expect(splitDescription(text)).toEqual({ name, strength, form });
+});
