@@ -9,6 +9,7 @@ import { memberIdsByNumber } from '../accounts/roster';
 import type { Db } from '../database/engine';
 import { upsertChanged } from '../database/upsert';
 import * as cell from '../imports/cell-readers';
+import type { CellReader } from '../imports/cells';
 import type { Importer } from '../imports/importer';
 import { readTable, type TableFormat } from '../imports/table';
 import { lockOrdering } from './member-turn';
@@ -34,6 +35,14 @@ const quantity = cell.checked(
   `Write a number above 0, up to ${MOST_QUANTITY}.`,
 );
 
+/** For digits that a spreadsheet took for a number: `1234567.0` is 1234567, and a rounded one is refused. */
+const digits =
+  (reader: CellReader<string>): CellReader<string> =>
+  (text) => {
+    const whole = cell.identifier(text.replace(/^(\d{7,})\.0+$/, '$1'));
+    return whole.problem === undefined ? reader(whole.value) : whole;
+  };
+
 const ownColumns: TableFormat<RxRecord> = {
   required: [
     'rx_number',
@@ -52,13 +61,7 @@ const ownColumns: TableFormat<RxRecord> = {
     'directions',
   ],
   toRow: (cells) => ({
-    rxNumber: cells.required('rx_number', (text) => {
-      const whole = cell.identifier(text);
-      // A spreadsheet's `1234567.0` must not become 12345670.
-      return whole.problem === undefined
-        ? readRxNumber(text.replace(/^(\d{7,})\.0+$/, '$1'))
-        : whole;
-    }),
+    rxNumber: cells.required('rx_number', digits(readRxNumber)),
     memberNumber: cells.required('member_id', cell.memberNumber),
     ndc: cells.required('ndc', readNdc),
     quantity: cells.required('quantity', quantity),
@@ -71,7 +74,7 @@ const ownColumns: TableFormat<RxRecord> = {
     strength: cells.optional('strength', cell.text),
     lastFillDate: cells.optional('last_fill_date', cell.date('past')),
     prescriberName: cells.optional('prescriber_name', cell.text),
-    prescriberPhone: cells.optional('prescriber_phone', cell.text),
+    prescriberPhone: cells.optional('prescriber_phone', digits(cell.text)),
     directions: cells.optional('directions', cell.text),
   }),
 };

@@ -162,6 +162,11 @@ describe('importing prescriptions', () => {
     },
   );
 
+  test("a spreadsheet's decimal point is no part of a number", async () => {
+    await load({ rx_number: '7654321.0', prescriber_phone: '6145550111.0' });
+    expect((await rxOf(dana, '7654321')).prescriberPhone).toBe('6145550111');
+  });
+
   test('a drug that the catalog lacks shows its NDC and no price', async () => {
     await load({ ndc: '0002-1433-80' });
     expect(await rxOf(dana, '0012345')).toMatchObject({
