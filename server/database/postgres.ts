@@ -1,5 +1,12 @@
-import { PostgresDialect, type Dialect, type PostgresPoolClient } from 'kysely';
+import {
+  PostgresAdapter,
+  PostgresDialect,
+  type Dialect,
+  type PostgresPoolClient,
+} from 'kysely';
 import pg from 'pg';
+
+import { ReadPipeline } from './pipeline';
 
 const MOST_PREPARED_STATEMENTS = 300;
 const MOST_PREPARED_PARAMETERS = 16;
@@ -9,13 +16,19 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
+/** How a query outside a transaction reaches its database's read pipeline. */
+export class PipelinedAdapter extends PostgresAdapter {
+  constructor(
+    readonly read: <Row>(text: string, values: unknown[]) => Promise<Row[]>,
+  ) {
+    super();
+  }
+}
+
 export function postgresDialect(connectionString: string): Dialect {
-  const pool = new pg.Pool({
-    connectionString,
-    types,
-    max: 10,
-    connectionTimeoutMillis: 10_000,
-  });
+  const config = { connectionString, types, connectionTimeoutMillis: 10_000 };
+  const pool = new pg.Pool({ ...config, max: 10 });
+  const pipeline = new ReadPipeline(config);
   // A lost connection also fails the query that was using it, which is where it is reported.
   const ignore = (): void => undefined;
   pool.on('error', ignore);
@@ -36,9 +49,18 @@ export function postgresDialect(connectionString: string): Dialect {
   }
 
   const wrappers = new WeakMap<pg.PoolClient, PostgresPoolClient>();
-  return new PostgresDialect({
+  class PipelinedDialect extends PostgresDialect {
+    override createAdapter(): PipelinedAdapter {
+      return new PipelinedAdapter((text, values) =>
+        pipeline.read({ text, values, name: statementName(text, values) }),
+      );
+    }
+  }
+  return new PipelinedDialect({
     pool: {
-      end: () => pool.end(),
+      async end() {
+        await Promise.all([pipeline.end(), pool.end()]);
+      },
       async connect() {
         const client = await pool.connect();
         let wrapper = wrappers.get(client);

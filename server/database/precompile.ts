@@ -1,11 +1,13 @@
 import type { Compilable, CompiledQuery } from 'kysely';
 
 import type { Db } from './engine';
+import { PipelinedAdapter } from './postgres';
 
 const MARK = '\0';
 
 /**
  * Builds a query's SQL once, for routes where building it on every request would cost more than running it.
+ * On PostgreSQL, reads outside a transaction share a pipelined connection, so keep them short.
  * `build` receives stand-ins for its arguments, so it may only pass them on as values.
  */
 export function precompile<Args extends Record<string, string | number>, Row>(
@@ -23,6 +25,11 @@ export function precompile<Args extends Record<string, string | number>, Row>(
         ? args[value.slice(1)]
         : value,
     );
+    const { adapter } = db.getExecutor();
+    const isLoneRead =
+      !db.isTransaction && query.query.kind === 'SelectQueryNode';
+    if (isLoneRead && adapter instanceof PipelinedAdapter)
+      return adapter.read<Row>(query.sql, parameters);
     return (await db.executeQuery<Row>({ ...query, parameters })).rows;
   };
 }
