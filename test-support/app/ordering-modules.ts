@@ -1,1 +1,5 @@
-export {};
+import { resetTray } from './notifications';
+
+jest.mock('expo-notifications', () => require('./notifications').notifications);
+
+beforeEach(resetTray);

@@ -1,14 +1,52 @@
 import type { ReactElement } from 'react';
 
-import { Page } from '@/ui';
+import { savedOrders } from '@/infrastructure/orders/saved-orders';
+import { savedPrescriptions } from '@/infrastructure/prescriptions/saved-prescriptions';
+import { Column, Page, Txt } from '@/ui';
 
+import { CartCard } from '../orders/cart-links';
+import { UnansweredOrderNotice } from '../orders/unanswered-order-notice';
 import { BiometricOffer } from '../session/biometric-switch';
 import { useHousehold } from '../session/session-context';
+import { Freshness } from '../shared/freshness';
+import { useConnected } from '../shared/use-connected';
+import { useSaved } from '../shared/use-saved';
+import { OrdersInProgressCard, RefillsDueCard } from './attention-cards';
+import { ProfileSwitcher } from './profile-switcher';
+import { ToolTiles } from './tool-tiles';
 
 export function HomePage(): ReactElement {
+  const { self, active, profiles } = useHousehold();
+  const connected = useConnected();
+  const prescriptions = useSaved(savedPrescriptions, active.id);
+  const orders = useSaved(savedOrders, active.id);
+  const refresh = (): Promise<unknown> =>
+    Promise.all([prescriptions.refresh(), orders.refresh()]);
+  const behind = orders.error ? orders : prescriptions;
   return (
-    <Page title={`Hello, ${useHousehold().self.firstName}`} root>
+    <Page title={`Hello, ${self.firstName}`} root onRefresh={refresh}>
+      <Column gap="m">
+        <ProfileSwitcher />
+        {(!connected || behind.error) && (
+          <Freshness state={{ ...behind, refresh }} />
+        )}
+        {profiles.map((profile) => (
+          <UnansweredOrderNotice key={profile.id} owner={profile} />
+        ))}
+        <RefillsDueCard
+          items={prescriptions.value?.prescriptions}
+          failed={prescriptions.error !== null}
+        />
+        <OrdersInProgressCard
+          items={orders.value?.orders}
+          failed={orders.error !== null}
+          profileId={active.id}
+        />
+        <CartCard owner={active} />
+      </Column>
       <BiometricOffer />
+      <Txt look="heading">Tools</Txt>
+      <ToolTiles />
     </Page>
   );
 }

@@ -1,0 +1,1 @@
+export { GuestSummaryPage as default } from '@/components/guest/guest-summary-page';

@@ -1,0 +1,1 @@
+export { QuickRefillPage as default } from '@/components/guest/quick-refill-page';

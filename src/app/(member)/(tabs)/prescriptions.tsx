@@ -1,0 +1,1 @@
+export { PrescriptionsPage as default } from '@/components/prescriptions/prescriptions-page';

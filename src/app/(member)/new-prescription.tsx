@@ -1,0 +1,1 @@
+export { NewPrescriptionPage as default } from '@/components/new-prescription/new-prescription-page';

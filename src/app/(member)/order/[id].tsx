@@ -1,0 +1,1 @@
+export { OrderPage as default } from '@/components/orders/order-page';

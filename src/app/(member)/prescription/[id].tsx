@@ -1,0 +1,1 @@
+export { PrescriptionPage as default } from '@/components/prescriptions/prescription-page';

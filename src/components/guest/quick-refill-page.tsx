@@ -1,0 +1,117 @@
+import { useState, type ReactElement } from 'react';
+
+import { bottleSchema } from '@/domain/guest/contracts';
+import {
+  lookUpBottle,
+  submitRefill,
+  type RefillOffer,
+  type RefillReceipt,
+} from '@/infrastructure/guest/quick-refill';
+import { ActionButton, Fact, Page, Panel, Txt } from '@/ui';
+
+import { ConnectionNotice } from '../shared/connection-notice';
+import { FormField } from '../shared/form-field';
+import { useAction } from '../shared/use-action';
+import { useApiForm } from '../shared/use-api-form';
+import { useConnected } from '../shared/use-connected';
+import { GuestRefusal } from './guest-refusal';
+import { RefillConfirmation } from './refill-confirmation';
+
+function OfferStep({
+  offer,
+  onOrdered,
+  onChange,
+}: {
+  offer: RefillOffer;
+  onOrdered: (receipt: RefillReceipt) => void;
+  onChange: () => void;
+}): ReactElement {
+  const connected = useConnected();
+  const submit = useAction(async () => onOrdered(await submitRefill(offer)));
+  const { drugName, refillsRemaining, maskedAddress } = offer.preview;
+  return (
+    <Page title="Quick refill">
+      <Txt>Check that this is the right medicine.</Txt>
+      <Panel title={drugName}>
+        <Fact label="Rx number" value={offer.bottle.rxNumber} />
+        <Fact label="Refills remaining" value={String(refillsRemaining)} />
+        <Fact label="Ships to" value={maskedAddress} />
+      </Panel>
+      <Txt look="detail">
+        It ships standard to the address on file, and any copay goes on the card
+        on file. To change either, sign in.
+      </Txt>
+      <ConnectionNotice what="Ordering" />
+      <GuestRefusal refusal={submit.refusal} />
+      <ActionButton
+        label="Submit"
+        busy={submit.busy}
+        disabled={!connected}
+        onPress={submit.run}
+      />
+      <ActionButton
+        label="Not this one"
+        kind="quiet"
+        disabled={submit.busy}
+        onPress={onChange}
+      />
+    </Page>
+  );
+}
+
+export function QuickRefillPage(): ReactElement {
+  const connected = useConnected();
+  const [step, setStep] = useState<RefillOffer | RefillReceipt | null>(null);
+  const form = useApiForm(
+    bottleSchema,
+    { rxNumber: '', dob: '' },
+    async (_typed, bottle) => setStep(await lookUpBottle(bottle)),
+  );
+
+  if (step && 'preview' in step)
+    return (
+      <OfferStep
+        offer={step}
+        onOrdered={setStep}
+        onChange={() => setStep(null)}
+      />
+    );
+  if (step)
+    return (
+      <RefillConfirmation
+        receipt={step}
+        onAnother={() => {
+          form.reset({ rxNumber: '', dob: form.getValues('dob') });
+          setStep(null);
+        }}
+      />
+    );
+  return (
+    <Page title="Quick refill">
+      <Txt>Have the bottle at hand. You don&apos;t need to sign in.</Txt>
+      <FormField
+        form={form}
+        name="rxNumber"
+        label="Rx number"
+        kind="digits"
+        hint="7 to 12 digits, near the top of the label."
+        next="dob"
+      />
+      <FormField
+        form={form}
+        name="dob"
+        label="Date of birth"
+        kind="birthDate"
+        hint="Of the person named on the label."
+      />
+      <ConnectionNotice what="Quick refill" />
+      <GuestRefusal refusal={form.refusal} />
+      <ActionButton
+        label="Continue"
+        busy={form.busy}
+        disabled={!connected}
+        onPress={form.submit}
+      />
+    </Page>
+  );
+}

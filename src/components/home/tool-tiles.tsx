@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { cardSurface, Icon, palette, space, Txt } from '@/ui';
+
+import { useDestinations } from '../navigation/destinations';
+
+/** Two tiles to a row on a phone. A tile whose words need more room takes a row of its own. */
+export function ToolTiles(): ReactElement {
+  return (
+    <View style={styles.grid}>
+      {useDestinations().map(({ href, icon, title }) => (
+        <Pressable
+          key={title}
+          role="button"
+          aria-label={title}
+          onPress={() => router.push(href)}
+          style={({ pressed }) => [styles.tile, pressed && styles.pressed]}
+        >
+          <Icon name={icon} size={26} />
+          <Txt look="strong">{title}</Txt>
+        </Pressable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.m },
+  tile: {
+    ...cardSurface,
+    flexGrow: 1,
+    flexBasis: 160,
+    gap: space.xs,
+    paddingHorizontal: space.l,
+    paddingVertical: space.m,
+  },
+  pressed: { backgroundColor: palette.paleGreen },
+});

@@ -1,0 +1,169 @@
+import { useEffect, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+
+import type { Profile } from '@/domain/accounts/contracts';
+import {
+  newRxInputSchema,
+  submitNewRx,
+  type NewRxRequest,
+} from '@/domain/prescriptions/contracts';
+import { call } from '@/infrastructure/api/call';
+import { sendOnce, type Draft } from '@/infrastructure/orders/drafts';
+import {
+  savedNewRxRequests,
+  unansweredNewRx,
+  type NewRxAsTyped,
+} from '@/infrastructure/prescriptions/new-rx-drafts';
+import { ActionButton, Column, OptionRow, Txt } from '@/ui';
+
+import { useMayAct, WhyNotNotice } from '../orders/record-notices';
+import { useDraft } from '../orders/use-draft';
+import { FormField } from '../shared/form-field';
+import { RefusalNotice } from '../shared/refusal-notice';
+import { useApiForm } from '../shared/use-api-form';
+import { useSavedActions } from '../shared/use-saved';
+import { MailingInstructionsButton } from './request-list';
+
+const BLANK: NewRxAsTyped = {
+  drugName: '',
+  strength: '',
+  quantity: '',
+  prescriberName: '',
+  prescriberPhone: '',
+  method: 'electronic',
+};
+
+const METHODS = [
+  {
+    value: 'electronic',
+    label: 'Prescriber will send electronically',
+    detail: 'The faster way',
+  },
+  {
+    value: 'mail',
+    label: 'Mail paper form',
+    detail: 'You mail us the signed original',
+  },
+] as const;
+
+interface RequestFormProps {
+  owner: Profile;
+  /** What was typed last time, and where to keep what is typed now. */
+  typed: Record<string, string> | null;
+  draft: Draft<Record<string, string>>;
+  onSent: (request: NewRxRequest) => void;
+}
+
+export function RequestForm({
+  owner,
+  typed,
+  draft,
+  onSent,
+}: RequestFormProps): ReactElement {
+  const profileId = owner.id;
+  const mayAct = useMayAct(owner);
+  const [, unanswered] = useDraft(unansweredNewRx, profileId);
+  const { amend, reload } = useSavedActions();
+  const form = useApiForm(
+    newRxInputSchema,
+    { ...BLANK, ...typed },
+    async (_typed, body) => {
+      const request = await sendOnce(unanswered, body, (idempotencyKey) =>
+        call(submitNewRx, { body, profileId, idempotencyKey }),
+      );
+      await amend(savedNewRxRequests, profileId, ({ requests }) => ({
+        requests: [request, ...requests.filter(({ id }) => id !== request.id)],
+      }));
+      void reload(savedNewRxRequests);
+      await draft.change(() => null);
+      onSent(request);
+    },
+  );
+  const { field: method } = useController({
+    control: form.control,
+    name: 'method',
+  });
+
+  const { subscribe } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) =>
+          void draft.change(() => ({
+            ...values,
+            quantity: String(values.quantity),
+          })),
+      }),
+    [subscribe, draft],
+  );
+
+  return (
+    <>
+      <FormField
+        form={form}
+        name="drugName"
+        label="Drug name"
+        autoCorrect={false}
+        next="strength"
+      />
+      <FormField
+        form={form}
+        name="strength"
+        label="Strength"
+        hint="Such as 20 mg."
+        autoCapitalize="none"
+        autoCorrect={false}
+        next="quantity"
+      />
+      <FormField
+        form={form}
+        name="quantity"
+        label="Quantity"
+        kind="digits"
+        inputMode="decimal"
+        hint="For one fill, such as 90."
+        next="prescriberName"
+      />
+      <FormField
+        form={form}
+        name="prescriberName"
+        label="Prescriber name"
+        autoCapitalize="words"
+        autoCorrect={false}
+        next="prescriberPhone"
+      />
+      <FormField
+        form={form}
+        name="prescriberPhone"
+        label="Prescriber phone"
+        kind="phone"
+      />
+      <Column gap="xs" role="radiogroup" aria-label="How will it reach us?">
+        <Txt look="strong">How will it reach us?</Txt>
+        {METHODS.map(({ value, ...words }) => (
+          <OptionRow
+            key={value}
+            kind="radio"
+            {...words}
+            checked={method.value === value}
+            onPress={() => method.onChange(value)}
+          />
+        ))}
+      </Column>
+      {method.value === 'mail' && <MailingInstructionsButton />}
+      <WhyNotNotice owner={owner} what="Sending a request" />
+      <RefusalNotice refusal={form.refusal} />
+      <ActionButton
+        label={
+          owner.scope === 'self'
+            ? 'Submit request'
+            : `Submit for ${owner.firstName}`
+        }
+        busy={form.busy}
+        disabled={!mayAct}
+        onPress={form.submit}
+      />
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import { useState, type ReactElement } from 'react';
+
+import type { Profile } from '@/domain/accounts/contracts';
+import { cancelOrder, type Order } from '@/domain/orders/contracts';
+import { memberMayCancel } from '@/domain/orders/progress';
+import { call } from '@/infrastructure/api/call';
+import { savedOrders } from '@/infrastructure/orders/saved-orders';
+import { ActionButton, ConfirmDialog } from '@/ui';
+
+import { RefusalNotice } from '../shared/refusal-notice';
+import { useAction } from '../shared/use-action';
+import { useSavedActions } from '../shared/use-saved';
+import { useAcceptOrder } from './order-news';
+import { useMayAct, WhyNotNotice } from './record-notices';
+
+/** Cancel, while the order allows it. A refusal stays in view after the button has gone. */
+export function CancelOrderButton({
+  order,
+  owner,
+}: {
+  order: Order;
+  owner: Profile;
+}): ReactElement {
+  const [asking, setAsking] = useState(false);
+  const mayAct = useMayAct(owner);
+  const acceptOrder = useAcceptOrder(owner.id);
+  const { reload } = useSavedActions();
+  const cancel = useAction(
+    async () =>
+      acceptOrder(
+        await call(cancelOrder, {
+          params: { id: order.id },
+          profileId: owner.id,
+        }),
+      ),
+    () => void reload(savedOrders),
+  );
+  return (
+    <>
+      <RefusalNotice refusal={cancel.refusal} />
+      {memberMayCancel(order.status) && (
+        <>
+          <WhyNotNotice owner={owner} what="Cancelling" />
+          <ActionButton
+            label="Cancel order"
+            kind="destructive"
+            busy={cancel.busy}
+            disabled={!mayAct}
+            onPress={() => setAsking(true)}
+          />
+        </>
+      )}
+      <ConfirmDialog
+        open={asking}
+        title="Cancel this order?"
+        text="Nothing will ship, and the refill goes back on the prescription."
+        confirmLabel="Yes, cancel it"
+        cancelLabel="Keep the order"
+        destructive
+        onCancel={() => setAsking(false)}
+        onConfirm={() => {
+          setAsking(false);
+          cancel.run();
+        }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+
+import { formatCents } from '@/domain/shared/wording';
+import { Column, Fact, Row, Txt } from '@/ui';
+
+import { feeWords, medicineTitle, supplyWords } from './order-words';
+
+export function OrderLine({
+  item,
+}: {
+  item: Parameters<typeof medicineTitle>[0] &
+    Parameters<typeof supplyWords>[0] & { memberCostCents: number | null };
+}): ReactElement {
+  return (
+    <Column>
+      <Row wrap spread>
+        <Txt look="strong">{medicineTitle(item)}</Txt>
+        <Txt look="strong">
+          {item.memberCostCents === null
+            ? 'Price unknown'
+            : formatCents(item.memberCostCents)}
+        </Txt>
+      </Row>
+      <Txt look="detail">{supplyWords(item)}</Txt>
+    </Column>
+  );
+}
+
+export function OrderTotals({
+  shippingCents,
+  totalCents,
+}: {
+  shippingCents: number;
+  totalCents: number;
+}): ReactElement {
+  return (
+    <>
+      <Fact label="Medicines" value={formatCents(totalCents - shippingCents)} />
+      <Fact label="Shipping" value={feeWords(shippingCents)} />
+      <Fact label="Total" value={formatCents(totalCents)} />
+    </>
+  );
+}

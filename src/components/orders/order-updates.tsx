@@ -1,0 +1,115 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import type { Order } from '@/domain/orders/contracts';
+import { isInProgress } from '@/domain/orders/progress';
+import { hasShipped } from '@/domain/orders/timeline';
+import { PUSH_WORDING } from '@/domain/push/contracts';
+import {
+  savedKey,
+  type Snapshot,
+} from '@/infrastructure/offline/saved-resource';
+import { savedOrders } from '@/infrastructure/orders/saved-orders';
+import { savedPrescriptions } from '@/infrastructure/prescriptions/saved-prescriptions';
+import { deviceChannel } from '@/infrastructure/push/device-channel';
+import { LocalChannel } from '@/infrastructure/push/local-channel';
+import type {
+  PushChannel,
+  PushHandler,
+} from '@/infrastructure/push/push-channel';
+import { showSnack } from '@/ui';
+
+import { useHousehold } from '../session/session-context';
+import { useConnected } from '../shared/use-connected';
+import { useSavedActions, useSavedForEach } from '../shared/use-saved';
+import { orderHref } from './links';
+import { KnownChanges, latestChangeOf } from './order-news';
+
+const REGISTER_AGAIN_MS = 30_000;
+const savedHistory = { name: 'history' };
+
+/** Registers a channel whenever the app connects, and listens to it. */
+function useChannel(
+  channel: PushChannel | null,
+  mayAsk: boolean,
+  handler: PushHandler,
+): void {
+  const connected = useConnected();
+  const handle = useEffectEvent(handler);
+  useEffect(
+    () => channel?.onMessage((message, how) => handle(message, how)),
+    [channel],
+  );
+  useEffect(() => {
+    if (!channel || !connected) return undefined;
+    const register = (ask: boolean): void =>
+      void channel
+        .obtainToken(ask)
+        .then((found) => found && channel.register(found.token, found.platform))
+        .then(
+          () => clearInterval(retry),
+          () => undefined,
+        );
+    const retry = setInterval(() => register(false), REGISTER_AGAIN_MS);
+    register(mayAsk);
+    return () => clearInterval(retry);
+  }, [channel, connected, mayAsk]);
+}
+
+/** A shipment makes fills, so history follows the orders even when no message said so. */
+function useHistoryFollows(shipped: number | undefined): void {
+  const { reload } = useSavedActions();
+  const before = useRef(shipped);
+  useEffect(() => {
+    if (
+      before.current !== undefined &&
+      shipped !== undefined &&
+      shipped > before.current
+    )
+      void reload(savedHistory, savedPrescriptions);
+    before.current = shipped;
+  }, [shipped, reload]);
+}
+
+/** Keeps orders current from push messages, announces each change, and opens the order of a tapped notification. */
+export function OrderUpdates(): null {
+  const { self, profiles } = useHousehold();
+  const profileIds = profiles.map((profile) => profile.id);
+  const { values } = useSavedForEach(savedOrders, profileIds);
+  const { reload } = useSavedActions();
+  const queries = useQueryClient();
+  const known = useContext(KnownChanges);
+  const [local] = useState(() => new LocalChannel(self.id));
+
+  const orders = values.flatMap((value) => value?.orders ?? []);
+  const waiting = orders.some((order) => isInProgress(order.status));
+  useEffect(() => local.expectUpdates(waiting), [local, waiting]);
+  useHistoryFollows(
+    values.includes(undefined)
+      ? undefined
+      : orders.filter((order) => hasShipped(order.status)).length,
+  );
+
+  const receive: PushHandler = ({ orderId, profileId }, how) => {
+    if (!profileIds.includes(profileId)) return;
+    const open = (): void => router.navigate(orderHref(orderId, profileId));
+    void reload(savedPrescriptions, savedHistory);
+    void reload(savedOrders).then(() => {
+      const order = queries
+        .getQueryData<Snapshot<{ orders: Order[] }>>(
+          savedKey(savedOrders, profileId),
+        )
+        ?.value.orders.find(({ id }) => id === orderId);
+      if (!order || known.has(latestChangeOf(order))) return;
+      known.add(latestChangeOf(order));
+      if (how === 'arrived')
+        showSnack(PUSH_WORDING.body, { label: 'View', run: open });
+    });
+    if (how === 'tapped') open();
+  };
+  useChannel(local, false, receive);
+  // The phone asks for permission only when there is an order to hear about.
+  useChannel(deviceChannel, waiting, receive);
+  return null;
+}

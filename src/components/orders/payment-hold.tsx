@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+
+import type { Profile } from '@/domain/accounts/contracts';
+import { clearPaymentHold, type Order } from '@/domain/orders/contracts';
+import { formatCents } from '@/domain/shared/wording';
+import { call } from '@/infrastructure/api/call';
+import { savedOrders } from '@/infrastructure/orders/saved-orders';
+import { ActionButton, Panel, showSnack } from '@/ui';
+
+import { NotLoaded } from '../shared/not-loaded';
+import { RefusalNotice } from '../shared/refusal-notice';
+import { useAction } from '../shared/use-action';
+import { useSavedActions } from '../shared/use-saved';
+import { useWallet } from '../wallet/use-wallet';
+import { useAcceptOrder } from './order-news';
+import { useMayAct } from './record-notices';
+import { CardChooser, useCardChoice } from './wallet-choices';
+
+/** Lets the member pick a card for an order that is held for payment. */
+export function PaymentHold({
+  order,
+  owner,
+}: {
+  order: Order;
+  owner: Profile;
+}): ReactElement {
+  const mayAct = useMayAct(owner);
+  const wallet = useWallet(owner.id);
+  const card = useCardChoice(wallet.data?.cards, owner);
+  const acceptOrder = useAcceptOrder(owner.id);
+  const { reload } = useSavedActions();
+  const pay = useAction(
+    async (paymentMethodId: string) => {
+      await acceptOrder(
+        await call(clearPaymentHold, {
+          params: { id: order.id },
+          body: { paymentMethodId },
+          profileId: owner.id,
+        }),
+      );
+      showSnack('Thank you. The order has its card.');
+    },
+    () => void Promise.all([reload(savedOrders), wallet.refetch()]),
+  );
+  const { chosen } = card;
+  return (
+    <Panel title={`Choose a card for ${formatCents(order.totalCents)}`}>
+      {wallet.data ? (
+        <CardChooser owner={owner} choice={card} />
+      ) : (
+        <NotLoaded
+          what="cards"
+          state={{
+            error: wallet.error,
+            refreshing: wallet.isFetching,
+            refresh: wallet.refetch,
+          }}
+        />
+      )}
+      <RefusalNotice refusal={pay.refusal} />
+      {chosen && (
+        <ActionButton
+          label="Use this card"
+          busy={pay.busy}
+          disabled={!mayAct}
+          onPress={() => pay.run(chosen.id)}
+        />
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,93 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import type { Profile } from '@/domain/accounts/contracts';
+import {
+  quoteOrder,
+  type Checkout,
+  type Quote,
+  type ShippingSpeed,
+} from '@/domain/orders/contracts';
+import type { Prescription } from '@/domain/prescriptions/contracts';
+import type { Address, PaymentMethod } from '@/domain/wallet/contracts';
+import { call } from '@/infrastructure/api/call';
+
+import type { LoadState } from '../shared/use-saved';
+import { useWallet } from '../wallet/use-wallet';
+import { useCardChoice, useChoice, type Choice } from './wallet-choices';
+
+export interface CheckoutState extends LoadState {
+  /** The server's prices. Undefined until they and the wallet have loaded. */
+  quote: Quote | undefined;
+  speed: ShippingSpeed;
+  setSpeed(speed: ShippingSpeed): void;
+  address: Choice<Address>;
+  card: Choice<PaymentMethod>;
+  /** What the member must still do, if anything. */
+  missing: string | null;
+  /** The order as shown, once it is complete and priced. */
+  ready: Checkout | null;
+}
+
+function whatIsMissing(
+  quote: Quote,
+  address: Address | undefined,
+  card: PaymentMethod | undefined,
+): string | null {
+  if (quote.items.some((item) => item.obstacle))
+    return "Remove what can't be ordered.";
+  if (!address) return 'This order needs a shipping address.';
+  return quote.totalCents > 0 && !card ? 'This order needs a card.' : null;
+}
+
+export function useCheckout(
+  owner: Profile,
+  items: readonly Prescription[],
+): CheckoutState {
+  const [speed, setSpeed] = useState<ShippingSpeed>('standard');
+  const wallet = useWallet(owner.id);
+  const address = useChoice(wallet.data?.addresses ?? []);
+  const card = useCardChoice(wallet.data?.cards, owner);
+
+  const cart = {
+    prescriptionIds: items.map((rx) => rx.id),
+    shippingSpeed: speed,
+  };
+  const priced = useQuery({
+    // A change in the saved list, such as a refill ordered elsewhere, is a reason to ask again.
+    queryKey: [
+      'quote',
+      owner.id,
+      cart,
+      items.map((rx) => [rx.obstacle?.code, rx.memberCostCents]),
+    ],
+    queryFn: () => call(quoteOrder, { body: cart, profileId: owner.id }),
+    placeholderData: keepPreviousData,
+    staleTime: 0,
+    gcTime: 0,
+  });
+  const quote = wallet.data && priced.data;
+  const missing = quote
+    ? whatIsMissing(quote, address.chosen, card.chosen)
+    : null;
+  return {
+    quote,
+    speed,
+    setSpeed,
+    address,
+    card,
+    missing,
+    ready:
+      quote && address.chosen && !missing && !priced.isPlaceholderData
+        ? {
+            ...cart,
+            shippingAddressId: address.chosen.id,
+            paymentMethodId: quote.totalCents > 0 ? card.chosen?.id : null,
+            expectedTotalCents: quote.totalCents,
+          }
+        : null,
+    error: priced.error ?? wallet.error,
+    refreshing: priced.isFetching || wallet.isFetching,
+    refresh: () => Promise.all([priced.refetch(), wallet.refetch()]),
+  };
+}

@@ -1,0 +1,20 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { Draft, type DraftKind } from '@/infrastructure/orders/drafts';
+
+import { useOpenSession } from '../session/session-context';
+
+/** A member's draft and its value, which is undefined while it is being read and null when there is none. */
+export function useDraft<Value>(
+  kind: DraftKind<Value>,
+  profileId: string,
+): [Value | null | undefined, Draft<Value>] {
+  const client = useQueryClient();
+  const { vault } = useOpenSession();
+  const draft = useMemo(
+    () => new Draft(client, vault, kind, profileId),
+    [client, vault, kind, profileId],
+  );
+  return [useQuery(draft.query).data, draft];
+}

@@ -1,0 +1,31 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import type { Profile } from '@/domain/accounts/contracts';
+import type { SavedResource } from '@/infrastructure/offline/saved-resource';
+
+import { useHousehold } from '../session/session-context';
+import { useSavedForEach, type SavedState } from '../shared/use-saved';
+
+/** The record that the route's `id` names, among those of its `member`, or else of everyone the member may see. */
+export function useLinkedRecord<Value, Item extends { id: string }>(
+  resource: SavedResource<Value>,
+  itemsOf: (value: Value) => readonly Item[],
+): { found: { record: Item; owner: Profile } | undefined; state: SavedState } {
+  const { id, member } = useLocalSearchParams<{
+    id: string;
+    member?: string;
+  }>();
+  const owners = useHousehold().profiles.filter(
+    (profile) => !member || profile.id === member,
+  );
+  const { values, ...state } = useSavedForEach(
+    resource,
+    owners.map((owner) => owner.id),
+  );
+  const [found] = owners.flatMap((owner, index) => {
+    const value = values[index];
+    const record = value && itemsOf(value).find((item) => item.id === id);
+    return record ? [{ record, owner }] : [];
+  });
+  return { found, state };
+}

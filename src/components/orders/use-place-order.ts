@@ -1,0 +1,51 @@
+import { router, useNavigation } from 'expo-router';
+
+import {
+  checkoutSchema,
+  placeOrder,
+  type Checkout,
+} from '@/domain/orders/contracts';
+import { call } from '@/infrastructure/api/call';
+import { sendOnce, unansweredOrder } from '@/infrastructure/orders/drafts';
+import { savedOrders } from '@/infrastructure/orders/saved-orders';
+import { savedPrescriptions } from '@/infrastructure/prescriptions/saved-prescriptions';
+import { showSnack } from '@/ui';
+
+import { useAction, type Action } from '../shared/use-action';
+import { useSavedActions } from '../shared/use-saved';
+import { orderHref } from './links';
+import { useAcceptOrder } from './order-news';
+import { useCart } from './use-cart';
+import { useDraft } from './use-draft';
+
+/** Places an order and opens it. `leave` says whether the order's page replaces this one. */
+export function usePlaceOrder(
+  profileId: string,
+  leave: 'push' | 'replace',
+  onRefusal?: (refusal: Error) => void,
+): Action<Checkout> {
+  const [, unanswered] = useDraft(unansweredOrder, profileId);
+  const cart = useCart(profileId);
+  const acceptOrder = useAcceptOrder(profileId);
+  const { reload } = useSavedActions();
+  const navigation = useNavigation();
+  return useAction(
+    async (checkout: Checkout) => {
+      // Parsing puts the fields in the order of a stored copy, which `sendOnce` compares with.
+      const body = checkoutSchema.parse(checkout);
+      const order = await sendOnce(unanswered, body, (idempotencyKey) =>
+        call(placeOrder, { body, profileId, idempotencyKey }),
+      );
+      await Promise.all([
+        acceptOrder(order),
+        cart.remove(...body.prescriptionIds),
+      ]);
+      if (navigation.isFocused()) router[leave](orderHref(order.id, profileId));
+      showSnack(`Order ${order.orderNumber} is placed.`);
+    },
+    (refusal) => {
+      void reload(savedPrescriptions, savedOrders);
+      onRefusal?.(refusal);
+    },
+  );
+}

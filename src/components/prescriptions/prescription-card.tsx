@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import type { Prescription } from '@/domain/prescriptions/contracts';
+import { countOf, dotted } from '@/domain/shared/wording';
+import { Column, Icon, Panel, Row, Tag, Txt } from '@/ui';
+
+import { prescriptionHref } from '../orders/links';
+import { medicineTitle } from '../orders/order-words';
+import { nextStepOf, statusTagOf } from './prescription-words';
+
+export function PrescriptionCard({
+  rx,
+  profileId,
+  inCart,
+}: {
+  rx: Prescription;
+  profileId: string;
+  inCart: boolean;
+}): ReactElement {
+  return (
+    <Panel onPress={() => router.push(prescriptionHref(rx.id, profileId))}>
+      <Row>
+        <Column grow gap="xs">
+          <Row wrap>
+            <Tag {...statusTagOf(rx)} />
+            {inCart && <Tag label="In the cart" />}
+          </Row>
+          <Txt look="strong">{medicineTitle(rx)}</Txt>
+          <Txt>{nextStepOf(rx)}</Txt>
+          <Txt look="detail">
+            {dotted(
+              `Rx ${rx.rxNumber}`,
+              `${countOf(rx.refillsRemaining, 'refill')} left`,
+            )}
+          </Txt>
+        </Column>
+        <Icon name="chevron-forward" size={20} />
+      </Row>
+    </Panel>
+  );
+}

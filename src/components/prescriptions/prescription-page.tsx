@@ -1,0 +1,112 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import type { Prescription } from '@/domain/prescriptions/contracts';
+import { formatDate } from '@/domain/shared/calendar';
+import { countOf, formatCents } from '@/domain/shared/wording';
+import { savedPrescriptions } from '@/infrastructure/prescriptions/saved-prescriptions';
+import { Column, Fact, LinkCard, Notice, Page, Panel, Tag, Txt } from '@/ui';
+
+import { fillsHref } from '../orders/links';
+import { medicineTitle } from '../orders/order-words';
+import {
+  OwnerLine,
+  RecordMissing,
+  WhyNotNotice,
+} from '../orders/record-notices';
+import { useLinkedRecord } from '../orders/use-linked-record';
+import { CallButton } from '../shared/call-button';
+import { Freshness } from '../shared/freshness';
+import { statusTagOf } from './prescription-words';
+import { RefillActions } from './refill-actions';
+import { RenewalSection } from './renewal-section';
+
+const TITLE = 'Prescription';
+
+function Details({ rx }: { rx: Prescription }): ReactElement {
+  return (
+    <Panel title="Details">
+      <Fact label="Rx number" value={rx.rxNumber} />
+      <Fact label="Strength" value={rx.strength} />
+      <Fact
+        label="Quantity"
+        value={`${rx.quantity} for ${countOf(rx.daySupply, 'day')}`}
+      />
+      <Fact label="Expires" value={formatDate(rx.expiresOn)} />
+      <Fact label="Prescriber" value={rx.prescriberName} />
+      {rx.prescriberPhone && (
+        <CallButton
+          phone={rx.prescriberPhone}
+          who={rx.prescriberName ?? 'the prescriber'}
+        />
+      )}
+    </Panel>
+  );
+}
+
+export function PrescriptionPage(): ReactElement {
+  const { found, state } = useLinkedRecord(
+    savedPrescriptions,
+    (value) => value.prescriptions,
+  );
+  if (!found)
+    return (
+      <Page title={TITLE}>
+        <RecordMissing noun="prescription" state={state} />
+      </Page>
+    );
+  const { record: rx, owner } = found;
+  return (
+    <Page title={TITLE} onRefresh={state.refresh}>
+      <Panel>
+        <Column gap="xs">
+          <Tag {...statusTagOf(rx)} />
+          <Txt look="heading">{medicineTitle(rx)}</Txt>
+          <OwnerLine owner={owner} />
+          {rx.directions ? <Txt>{rx.directions}</Txt> : null}
+        </Column>
+        <Fact label="Refills left" value={String(rx.refillsRemaining)} />
+        <Fact
+          label="Last filled"
+          value={
+            rx.lastFillDate ? formatDate(rx.lastFillDate) : 'No fill on record'
+          }
+        />
+        {rx.nextDueDate && rx.status !== 'expired' && (
+          <Fact label="Next due" value={formatDate(rx.nextDueDate)} />
+        )}
+        <Fact
+          label="Your cost by mail"
+          value={
+            rx.memberCostCents === null ? null : formatCents(rx.memberCostCents)
+          }
+        />
+      </Panel>
+      <Column gap="m">
+        {rx.covered === false && (
+          <Notice
+            tone="caution"
+            text="Your plan doesn't cover this medicine, so you pay its full price."
+          />
+        )}
+        {rx.needsPriorAuth && !rx.obstacle && (
+          <Notice
+            tone="caution"
+            text="This medicine needs your plan's approval. An order is held until the plan gives it."
+          />
+        )}
+        <WhyNotNotice owner={owner} what="Ordering" />
+        <RefillActions rx={rx} owner={owner} />
+        <RenewalSection rx={rx} owner={owner} />
+      </Column>
+      <LinkCard
+        icon="time-outline"
+        title="Fill history"
+        detail="Every fill of this medicine"
+        onPress={() => router.push(fillsHref(rx.id, owner.id))}
+      />
+      <Details rx={rx} />
+      <Freshness state={state} />
+    </Page>
+  );
+}

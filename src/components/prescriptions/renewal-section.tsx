@@ -1,0 +1,93 @@
+import { useState, type ReactElement } from 'react';
+
+import type { Profile } from '@/domain/accounts/contracts';
+import {
+  requestRenewal,
+  type Prescription,
+} from '@/domain/prescriptions/contracts';
+import { formatDate, localDate } from '@/domain/shared/calendar';
+import { call } from '@/infrastructure/api/call';
+import { savedPrescriptions } from '@/infrastructure/prescriptions/saved-prescriptions';
+import { ActionButton, ConfirmDialog, Notice } from '@/ui';
+
+import { medicineTitle } from '../orders/order-words';
+import { useMayAct } from '../orders/record-notices';
+import { RefusalNotice } from '../shared/refusal-notice';
+import { useAction } from '../shared/use-action';
+import { useSavedActions } from '../shared/use-saved';
+
+const prescriberOf = (rx: Prescription): string =>
+  rx.prescriberName ?? 'the prescriber';
+
+function RenewalNews({ rx }: { rx: Prescription }): ReactElement | null {
+  const { renewal } = rx;
+  if (!renewal || renewal.status === 'approved') return null;
+  const askedOn = formatDate(localDate(new Date(renewal.requestedAt)));
+  return renewal.status === 'pending' ? (
+    <Notice
+      icon="hourglass-outline"
+      title="Renewal requested"
+      text={`You asked on ${askedOn}. The answer from ${prescriberOf(rx)} will show here.`}
+    />
+  ) : (
+    <Notice
+      tone="caution"
+      title="Renewal denied"
+      text={renewal.note ?? `Call ${prescriberOf(rx)} to ask why.`}
+    />
+  );
+}
+
+/** How the latest renewal request stands, and the button that makes one. */
+export function RenewalSection({
+  rx,
+  owner,
+}: {
+  rx: Prescription;
+  owner: Profile;
+}): ReactElement {
+  const [asking, setAsking] = useState(false);
+  const mayAct = useMayAct(owner);
+  const { amend, reload } = useSavedActions();
+  const renew = useAction(
+    async () => {
+      const updated = await call(requestRenewal, {
+        params: { id: rx.id },
+        profileId: owner.id,
+      });
+      await amend(savedPrescriptions, owner.id, ({ prescriptions }) => ({
+        prescriptions: prescriptions.map((old) =>
+          old.id === updated.id ? updated : old,
+        ),
+      }));
+    },
+    () => void reload(savedPrescriptions),
+  );
+  return (
+    <>
+      <RenewalNews rx={rx} />
+      <RefusalNotice refusal={renew.refusal} />
+      {rx.canRequestRenewal && (
+        <ActionButton
+          label="Request renewal"
+          kind={rx.status === 'expired' ? 'primary' : 'quiet'}
+          busy={renew.busy}
+          disabled={!mayAct}
+          onPress={() => setAsking(true)}
+        />
+      )}
+      <ConfirmDialog
+        open={asking}
+        title="Request a renewal?"
+        text={`We'll ask ${prescriberOf(rx)} for a new prescription for ${medicineTitle(rx)}.`}
+        confirmLabel="Send request"
+        cancelLabel="Not now"
+        onCancel={() => setAsking(false)}
+        onConfirm={() => {
+          setAsking(false);
+          renew.run();
+        }}
+      />
+    </>
+  );
+}
