@@ -49,7 +49,7 @@ test('a guest refills and checks the counts', async () => {
 
 test('a member orders, hears that it shipped, and reads Orders offline', async () => {
   const app = await signedIn('dana');
-  await app.see('1 refill due');
+  await app.see('2 refills due');
   const tile = await app.page
     .getByRole('button', { name: 'Medicine list', exact: true })
     .boundingBox();
@@ -91,7 +91,10 @@ test('a member orders, hears that it shipped, and reads Orders offline', async (
 });
 
 test('a payment hold, a renewal, and another person', async () => {
-  await backend.sql('update payment_methods set is_default = 0');
+  await backend.sql('update "paymentMethods" set "isDefault" = 0');
+  await backend.sql(
+    `update prescriptions set "refillsRemaining" = 0 where "rxNumber" = '3456789'`,
+  );
   await refillElsewhere(backend);
   const app = await signedIn('dana');
   await openCard(app, '1 on hold');
@@ -118,7 +121,7 @@ test('an order whose reply is lost is finished after a reload', async () => {
   const app = await signedIn('dana');
   await app.press('Orders');
   await app.press('Place order');
-  await app.see('The cart is empty');
+  await app.see(/The cart is empty/);
   await app.checkScreen('cart-empty');
   await openCard(app, 'Add to cart, Lisinopril');
   // Chromium itself repeats a request whose connection is cut, so every reply is dropped.

@@ -7,7 +7,7 @@ export function backOffice(backend) {
   async function post(path, body) {
     const hash = createHash('sha256').update(TOKEN).digest('base64url');
     await backend.sql(
-      `insert into operator_tokens (name, hash, created_at) values ('test', '${hash}', 0) on conflict do nothing`,
+      `insert into "operatorTokens" (name, hash, "createdAt") values ('test', '${hash}', 0) on conflict do nothing`,
     );
     const reply = await backend.api('post', `/operator${path}`, body, {
       authorization: `Bearer ${TOKEN}`,

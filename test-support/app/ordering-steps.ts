@@ -17,7 +17,7 @@ export async function launchAs(backend, username) {
 }
 
 export async function switchTo(name) {
-  await press(/^Switch person/);
+  await press(/Switch person/);
   await press(new RegExp(`^${name}`), 'radio');
 }
 

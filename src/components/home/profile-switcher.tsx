@@ -29,13 +29,14 @@ export function ProfileSwitcher(): ReactElement | null {
   const { profiles, active, setActive } = useHousehold();
   const [open, setOpen] = useState(false);
   if (profiles.length < 2) return null;
-  const name = fullName(active);
+  const name =
+    fullName(active) + (active.scope === 'view' ? ' (view only)' : '');
   const other = active.scope !== 'self';
   return (
     <>
       <Pressable
         role="button"
-        aria-label={`Switch person. Showing ${name}`}
+        aria-label={`${name}. Switch person`}
         onPress={() => setOpen(true)}
         style={({ pressed }) => [
           styles.switcher,
@@ -45,7 +46,7 @@ export function ProfileSwitcher(): ReactElement | null {
       >
         <Icon name={other ? 'people' : 'person-circle'} size={26} />
         <Txt look="strong" style={styles.name}>
-          {active.scope === 'view' ? `${name} (view only)` : name}
+          {name}
         </Txt>
         <Txt look="label" color={palette.green}>
           Switch

@@ -40,7 +40,7 @@ export function CancelOrderButton({
       <RefusalNotice refusal={cancel.refusal} />
       {memberMayCancel(order.status) && (
         <>
-          <WhyNotNotice owner={owner} what="Cancelling" />
+          <WhyNotNotice owner={owner} what="Canceling" />
           <ActionButton
             label="Cancel order"
             kind="destructive"

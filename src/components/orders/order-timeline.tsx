@@ -40,7 +40,7 @@ export function OrderTimeline({ order }: { order: Order }): ReactElement {
                 <Icon {...(at ? (MARKS[status] ?? DONE) : AHEAD)} size={24} />
                 {next && (
                   <View
-                    style={[styles.line, next.at !== null && styles.travelled]}
+                    style={[styles.line, next.at !== null && styles.traveled]}
                   />
                 )}
               </View>
@@ -69,6 +69,6 @@ const styles = StyleSheet.create({
   step: { flexDirection: 'row', gap: space.m },
   rail: { alignItems: 'center' },
   line: { flex: 1, width: 2, backgroundColor: palette.line },
-  travelled: { backgroundColor: palette.green },
+  traveled: { backgroundColor: palette.green },
   spaced: { paddingBottom: space.m },
 });

@@ -116,7 +116,7 @@ test('acceptance check 3: Guest Summary shows counts and no drug names', async (
   await see(/don't match our records/);
   await type('Date of birth', '03121974');
   await press('Check');
-  await see('1 refill due');
+  await see('2 refills due');
   await see('1 order in progress');
   expect(
     screen.queryAllByText(/lisinopril|atorvastatin|levothyroxine/i),

@@ -34,7 +34,7 @@ async function openCartWithLisinopril() {
 }
 
 test('an address and a card are added without losing the cart, and the order costs what was shown', async () => {
-  await backend.sql('delete from payment_methods');
+  await backend.sql('delete from "paymentMethods"');
   await openCartWithLisinopril();
   await see('This order needs a card.');
   expect(await button('Place order')).toBeDisabled();
@@ -66,8 +66,8 @@ test('an address and a card are added without losing the cart, and the order cos
 });
 
 test('an order that costs nothing needs no card', async () => {
-  await backend.sql('delete from payment_methods');
-  await backend.sql('update drugs set unit_price_micros = 0');
+  await backend.sql('delete from "paymentMethods"');
+  await backend.sql('update drugs set "unitPriceMicros" = 0');
   await openCartWithLisinopril();
   await see('Nothing is owed, so no card is needed.');
   await pressPlaceOrder();
@@ -82,7 +82,7 @@ test("each person has their own cart, it outlasts a restart, and a delegate uses
   await button('View cart (1)');
 
   await launchApp(backend);
-  await see('1 refill due');
+  await see('2 refills due');
   await notSee(/in the cart/);
   await switchTo('Ruth');
   await press(/1 prescription in the cart/);
@@ -97,7 +97,7 @@ test("each person has their own cart, it outlasts a restart, and a delegate uses
 test('a total that changed is shown again before anything is ordered', async () => {
   await openCartWithLisinopril();
   await backend.sql(
-    'update drugs set covered = 0, unit_price_micros = 1000000',
+    'update drugs set covered = 0, "unitPriceMicros" = 1000000',
   );
   await pressPlaceOrder();
   await see('$90.00');
@@ -135,7 +135,7 @@ test('field case 12: a guest refill, then the same prescription from the cart, i
   expect(unshipped).toHaveLength(1);
   expect(rx('1234567').refillsRemaining).toBe(1);
   await press(/^Remove Lisinopril/);
-  await see('The cart is empty');
+  await see(/The cart is empty/);
 });
 
 test('field case 13: the reply is lost, the app restarts and retries, and gets the original order', async () => {

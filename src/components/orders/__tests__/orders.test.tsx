@@ -34,7 +34,7 @@ const messageFor = (order) => ({
   profileId: backend.ids.dana,
 });
 const boundPlatforms = async () =>
-  (await backend.sql('select platform from push_tokens')).map(
+  (await backend.sql('select platform from "pushTokens"')).map(
     (row) => row.platform,
   );
 
@@ -69,7 +69,7 @@ test('a cancel that comes too late says so, and shows where the order is', async
   await pharmacy.move((await newestOrder()).orderNumber, { status: 'filling' });
   await press('Yes, cancel it');
   await see('The pharmacy is preparing your medicine.');
-  await see(/too late|no longer|can't be cancel/i);
+  await see(/so it cannot be canceled/);
   await notSee('Cancel order');
 });
 
@@ -109,7 +109,7 @@ test("the member's own order is not announced back to them", async () => {
   await waitFor(async () =>
     expect(
       await backend.sql(
-        'select 1 from push_deliveries where next_attempt_at is null',
+        'select 1 from "pushDeliveries" where "nextAttemptAt" is null',
       ),
     ).toEqual([]),
   );
@@ -118,7 +118,7 @@ test("the member's own order is not announced back to them", async () => {
 });
 
 test('a guest order that is held for payment goes on once the member picks a card', async () => {
-  await backend.sql('update payment_methods set is_default = 0');
+  await backend.sql('update "paymentMethods" set "isDefault" = 0');
   await refillElsewhere(backend);
   await launchAs(backend, 'dana');
   await press(/1 on hold/);
