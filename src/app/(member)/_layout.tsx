@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 
 import { KeepIdCards } from '@/components/id-card/keep-id-cards';
 import { STACK_OPTIONS } from '@/components/navigation/stack-options';
+import { KeepSaved } from '@/components/shared/keep-saved';
+import { savedHistory } from '@/infrastructure/history/saved-history';
 import { OrderingProvider } from '@/components/orders/ordering-provider';
 import { MemberArea } from '@/components/session/member-area';
 import { useSessionState } from '@/infrastructure/session/session-state';
@@ -14,6 +16,7 @@ export default function MemberLayout(): ReactElement | null {
   if (session.phase !== 'open') return null;
   return (
     <MemberArea key={session.id} session={session}>
+      <KeepSaved resource={savedHistory} />
       <KeepIdCards />
       <OrderingProvider>
         <Stack screenOptions={STACK_OPTIONS}>

@@ -1,0 +1,77 @@
+import {
+  formatMonth,
+  formatMonthName,
+  shiftMonths,
+  yearOf,
+  type DateSpan,
+} from '../shared/calendar';
+import { fullName } from '../shared/wording';
+import { groupBy, type Entry } from './entries';
+import { totalsOf, type Totals } from './totals';
+
+export interface Share {
+  key: string;
+  label: string;
+  totals: Totals;
+}
+
+export const monthOfEntry = ({ fill }: Entry): string =>
+  fill.fillDate.slice(0, 7);
+
+/** Every month from the first to the last, oldest first, empty ones too. `within` widens that to a chosen range. */
+export function spendingByMonth(
+  entries: readonly Entry[],
+  within: DateSpan = { from: null, to: null },
+): (Share & { tick: string })[] {
+  const groups = groupBy(entries, monthOfEntry);
+  const months = [
+    ...groups.keys(),
+    ...[within.from, within.to].flatMap((date) => date?.slice(0, 7) ?? []),
+  ].sort();
+  const shares = [];
+  for (
+    let month = months[0];
+    month !== undefined && month <= (months.at(-1) ?? '');
+    month = shiftMonths(`${month}-01`, 1).slice(0, 7)
+  ) {
+    shares.push({
+      key: month,
+      label: formatMonth(month),
+      tick: `${formatMonthName(month)} ${yearOf(month)}`,
+      totals: totalsOf(groups.get(month) ?? []),
+    });
+  }
+  return shares;
+}
+
+function largestFirst(
+  entries: readonly Entry[],
+  keyOf: (entry: Entry) => string,
+  labelOf: (entry: Entry) => string,
+): Share[] {
+  return [...groupBy(entries, keyOf)]
+    .flatMap(([key, group]) =>
+      group[0]
+        ? { key, label: labelOf(group[0]), totals: totalsOf(group) }
+        : [],
+    )
+    .sort(
+      (a, b) =>
+        b.totals.member.cents - a.totals.member.cents ||
+        (a.label < b.label ? -1 : 1),
+    );
+}
+
+export const spendingByPerson = (entries: readonly Entry[]): Share[] =>
+  largestFirst(
+    entries,
+    ({ person }) => person.id,
+    ({ person }) => fullName(person),
+  );
+
+export const spendingByMedicine = (entries: readonly Entry[]): Share[] =>
+  largestFirst(
+    entries,
+    ({ medicine }) => medicine.key,
+    ({ medicine }) => medicine.name,
+  );
