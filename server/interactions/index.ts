@@ -1,3 +1,14 @@
-import type { Feature } from '../feature';
+import { checkInteractions } from '@/domain/interactions/contracts';
 
-export const interactions: Feature = {};
+import type { Feature } from '../feature';
+import { checkDrugs } from './check';
+import { labelsImporter } from './import-labels';
+import { seedLabels } from './seed-labels';
+
+export const interactions: Feature = {
+  routes(api, { db }) {
+    api.handle(checkInteractions, ({ body }) => checkDrugs(db, body));
+  },
+  importers: { labels: labelsImporter },
+  seedDemo: seedLabels,
+};

@@ -1,0 +1,54 @@
+import { ingredientWords } from '../history/medicine';
+import type { ClassMention } from './drug-classes';
+
+/** A label's statement that a drug is in a class. */
+export type ClassExample = [drug: string, drugClass: string];
+
+const LIST_OPENING =
+  /^(?: \([A-Za-z]{2,6}\))?(?: (?:drugs?|agents?|medications?|antibiotics?|antidepressants?))?,? ?(?:[([:]|such as|including|like|e\.?g\b|for example|Examples?\b)(?:\W*(?:such as|including|e\.?g\b|i\.?e\b|for example|Examples?\b))?\W*/i;
+
+/** "ketoconazole, a", "ketoconazole is a", "ketoconazole (a" or "ketoconazole and other", before a class. */
+const ONE_MEMBER =
+  /([\w/-]+(?: [\w-]+)?)(?: is an?|, an?| \(an?| (?:and|or),? (?:any )?other) (?:(?:known|reversible|irreversible|non-?selective|selective|net) ){0,2}$/i;
+
+const LONGEST_NAME = 3;
+
+const nameOf = (text: string): string => ingredientWords(text).join(' ');
+
+/** The names that a text opens with. The list ends at a bracket, or where an item runs on into prose. */
+function listedNames(text: string): string[] {
+  const names: string[] = [];
+  const [list = ''] = text.split(/[)\]]/, 1);
+  for (const item of list.split(/[,;/(]| (?:and|or) /)) {
+    const words = item.trim().split(' ');
+    if (words.length > LONGEST_NAME) return [...names, nameOf(words[0] ?? '')];
+    names.push(nameOf(item));
+  }
+  return names;
+}
+
+/** The drugs that a sentence gives as members of the classes it names. */
+export function examplesIn(
+  sentence: string,
+  mentions: readonly ClassMention[],
+): ClassExample[] {
+  return mentions.flatMap(({ names, start, end }) => {
+    // "Inhibitors or inducers (a, b)" does not say which drug is which.
+    if (names.length > 1) return [];
+    const after = sentence.slice(end, end + 600);
+    const opening = LIST_OPENING.exec(after)?.[0];
+    const member = ONE_MEMBER.exec(
+      sentence.slice(Math.max(0, start - 80), start),
+    )?.[1];
+    return [
+      ...(opening ? listedNames(after.slice(opening.length)) : []),
+      ...(member ? ingredientWords(member).slice(-1) : []),
+    ]
+      .filter((drug) => drug.length > 3 && drug.length < 60)
+      .flatMap((drug) => names.map((name): ClassExample => [drug, name]));
+  });
+}
+
+/** Whether the class only describes one drug here, as in "ketoconazole, a CYP3A inhibitor". */
+export const describesOneDrug = (before: string): boolean =>
+  /(?: is(?: not)?|,| \() ?an? (?:[\w-]+ )?$/i.test(before);
