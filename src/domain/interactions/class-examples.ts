@@ -1,5 +1,5 @@
-import { ingredientWords } from '../history/medicine';
 import type { ClassMention } from './drug-classes';
+import { ingredientsIn } from './formula';
 
 /** A label's statement that a drug is in a class. */
 export type ClassExample = [drug: string, drugClass: string];
@@ -13,7 +13,7 @@ const ONE_MEMBER =
 
 const LONGEST_NAME = 3;
 
-const nameOf = (text: string): string => ingredientWords(text).join(' ');
+const nameOf = (text: string): string => ingredientsIn(text)[0] ?? '';
 
 /** The names that a text opens with. The list ends at a bracket, or where an item runs on into prose. */
 function listedNames(text: string): string[] {
@@ -37,12 +37,15 @@ export function examplesIn(
     if (names.length > 1) return [];
     const after = sentence.slice(end, end + 600);
     const opening = LIST_OPENING.exec(after)?.[0];
+    const listed = opening ? listedNames(after.slice(opening.length)) : [];
+    // After a heading, "MAO inhibitors: doxepin and ...", prose is as likely as a list.
+    const isHeading = /:\W*$/.test(opening ?? '') && !/example/i.test(opening ?? '');
     const member = ONE_MEMBER.exec(
       sentence.slice(Math.max(0, start - 80), start),
     )?.[1];
     return [
-      ...(opening ? listedNames(after.slice(opening.length)) : []),
-      ...(member ? ingredientWords(member).slice(-1) : []),
+      ...(listed.length > 2 || !isHeading ? listed : []),
+      ...(member ? ingredientsIn(member).map((name) => name.replace(/.* /, '')) : []),
     ]
       .filter((drug) => drug.length > 3 && drug.length < 60)
       .flatMap((drug) => names.map((name): ClassExample => [drug, name]));
@@ -51,4 +54,4 @@ export function examplesIn(
 
 /** Whether the class only describes one drug here, as in "ketoconazole, a CYP3A inhibitor". */
 export const describesOneDrug = (before: string): boolean =>
-  /(?: is(?: not)?|,| \() ?an? (?:[\w-]+ )?$/i.test(before);
+  /(?:,| \() ?an? (?:[\w-]+ )?$| is (?:not |both |also )?an? [\w, -]*$/i.test(before);

@@ -43,7 +43,7 @@ const CLASSES: readonly DrugClass[] = [
     '(?:class|group) (?:IA|1A|III)(?: anti arrhythmics?)?',
     { within: [QT_DRUGS, ANTIARRHYTHMICS] },
   ),
-  named(ANTIARRHYTHMICS, '(?<!(?:IA|1A|III|\\)) )anti arrhythmics?'),
+  named(ANTIARRHYTHMICS, 'class (?:IC?|1C?) (?:(?:and|or) (?:class )?III )?anti arrhythmics?|(?<!(?:IA|1A|III|\\)) )anti arrhythmics?'),
   named(
     MAO_INHIBITORS,
     'MAO Is?|(?:MAO|mono amine oxidase)(?: \\(MAO\\))?(?: (?:type )?[AB])? inhibit(?:ors?|ory)|inhibitors? of (?:all )?(?:MAO|monoamine oxidase)',

@@ -1,14 +1,28 @@
+import { MINERALS } from '../history/drug-words';
 import { ingredientWords } from '../history/medicine';
 
 /** A name without its salt, strength and form: the key under which labels are found. */
 export const nameKey = (name: string): string =>
   ingredientWords(name).join(' ');
 
+/** The four letters that tell one maker's biologic from another's, as in "adalimumab-aacf". */
+const BIOLOGIC_SUFFIX = /(?<=mab|cept|stim|ase|etin|tan)-[a-z]{4}\b/gi;
+
+/** Within one ingredient, a later word that ends in "ate" is a salt or an ester, listed as one or not. */
+function activePart(ingredient: string): string {
+  const [first = '', ...rest] = ingredientWords(ingredient);
+  const kept = rest.filter(
+    (word) => MINERALS.has(first) || !word.endsWith('ate'),
+  );
+  return [first, ...kept].join(' ');
+}
+
 /** The parts of a name such as "Lisinopril and hydrochlorothiazide tablets". */
 export const ingredientsIn = (name: string): string[] =>
   name
+    .replace(BIOLOGIC_SUFFIX, '')
     .split(/[,;/+&]| (?:and|with) /i)
-    .map(nameKey)
+    .map(activePart)
     .filter(Boolean);
 
 /** One key for a set of ingredients. For a single ingredient it is that ingredient's name. */

@@ -9,6 +9,25 @@ interface Evidence {
   examples: readonly { drugClass: string; labels: number }[];
 }
 
+const STRENGTH = /^(?:strong|moderate|weak) /;
+
+/** Labels disagree on how strongly a drug inhibits or induces an enzyme. The commonest word stands. */
+function isOutvoted(
+  { drugClass, labels }: Evidence['examples'][number],
+  examples: Evidence['examples'],
+): boolean {
+  const plain = drugClass.replace(STRENGTH, '');
+  return (
+    plain !== drugClass &&
+    examples.some(
+      (other) =>
+        other.labels > labels &&
+        other.drugClass !== plain &&
+        other.drugClass.replace(STRENGTH, '') === plain,
+    )
+  );
+}
+
 /** The classes that a drug is in, by the labels' evidence. */
 export function classesOf({
   listed,
@@ -19,7 +38,7 @@ export function classesOf({
     [
       ...classMentions(listed ?? '').flatMap(({ names }) => names),
       ...ownClasses,
-      ...examples.map(({ drugClass }) => drugClass),
+      ...examples.filter((example) => !isOutvoted(example, examples)).map(({ drugClass }) => drugClass),
     ].flatMap(withWiderClasses),
   );
 }

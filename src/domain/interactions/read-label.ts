@@ -71,7 +71,8 @@ const before = ({ affirmed }: Sentence, { start }: ClassMention): string =>
   affirmed.slice(Math.max(0, start - 40), start);
 
 const saysOther = (lead: string): boolean =>
-  /\b(?:other|another|additional|more than one)\b[^.;]*$/i.test(lead);
+  /\b(?:other|another|additional|more than one)\b[^.;]*$/i.test(lead) &&
+  !/\b(?:as with|like)\b/i.test(lead);
 
 /** A warning of QT prolongation that blames no other drug is about the label's own. */
 const warnsOfOwnQtEffect = ({ affirmed }: Sentence): boolean =>
@@ -115,17 +116,24 @@ function classesOfOwnDrug(
   return own;
 }
 
+interface OwnDrug {
+  names: readonly string[];
+  classes: ReadonlySet<string>;
+}
+
 /** A member's own label names its class throughout, and means another member only where it says so. */
-function classesWarnedOf(sentence: Sentence, own: Set<string>): string[] {
+function classesWarnedOf(sentence: Sentence, own: OwnDrug): string[] {
   return sentence.mentions.flatMap((mention) => {
     const lead = before(sentence, mention);
+    if (saysOther(lead)) return mention.names;
     if (describesOneDrug(lead) && !prohibits(sentence.affirmed)) return [];
+    const meansItself = examplesIn(sentence.affirmed, [mention]).some(
+      ([drug]) => own.names.includes(drug),
+    );
     return mention.names.filter(
       (name) =>
-        !own.has(name) ||
         isAdditive(name) ||
-        isEnzymeClass(name) ||
-        (saysOther(lead) && !/\b(?:as with|like)\b/i.test(lead)),
+        (isEnzymeClass(name) ? !meansItself : !own.classes.has(name)),
     );
   });
 }
@@ -133,7 +141,7 @@ function classesWarnedOf(sentence: Sentence, own: Set<string>): string[] {
 function passageOf(
   severity: Severity,
   sentence: Sentence,
-  own: Set<string>,
+  own: OwnDrug,
 ): Passage[] {
   const { text, affirmed } = sentence;
   const relevant =
@@ -171,7 +179,7 @@ export function readLabel(label: LabelText): LabelReading {
   const own = classesOfOwnDrug(label, warnings, all, examples);
   const passages = sections.flatMap(({ severity, sentences }) =>
     sentences
-      .flatMap((sentence) => passageOf(severity, sentence, own))
+      .flatMap((sentence) => passageOf(severity, sentence, { names: label.ownNames, classes: own }))
       .sort((a, b) => Number(prohibits(b.text)) - Number(prohibits(a.text))),
   );
   // Two drugs that each prolong the QT interval add up, even where neither label says so.

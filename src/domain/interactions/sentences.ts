@@ -25,7 +25,7 @@ const DENIAL = new RegExp(
   [
     /\b(?:no|without(?: any)?|lack of|absence of)\s(?:[\w/-]+,?\s){0,5}?(?:interactions?|effects?|changes?|differences?|impact|influence|alterations?|adjustments?)\b/,
     /\b(?:not|neither|nor|unlikely to)\s(?:[\w-]+\s){0,4}?(?:affect|alter|chang|interact|influenc|inhibit|induc(?!ers)|impact|modif|interfer|potentiat|prolong|increas)\w*/,
-    /\bnot (?:have|has|show|result in|cause|reveal|produce|lead to|require)\b[^.]{0,50}?\b(?:effects?|changes?|interactions?|adjustments?)\b/,
+    /\bnot (?:have|has|show|detect|demonstrate|result in|cause|reveal|produce|lead to|require)\b[^.]{0,50}?\b(?:effects?|changes?|interactions?|adjustments?)\b/,
     /\bnot (?:considered |expected |thought )?(?:to be )?(?:clinically|significant)|\bun(?:affected|changed|altered)\b/,
     /\b(?:interactions?|adjustments?)\b[^.]{0,80}?\b(?:unlikely|not (?:been )?(?:expected|observed|anticipated|necessary|needed|required|seen))/,
     /\b(?:can|may) be (?:safely )?(?:co-?administered|(?:used|given|taken|administered) (?:together|concomitantly|with))/,
@@ -52,7 +52,7 @@ const TAKEN_TOGETHER =
   /concomitant|concurrent|co-?admin|combin|together|interact|simultaneous|\b(?:taking|receiving|take|takes)\b|\b(?:use[ds]?|given|taken|administered|administration|treated|treatment|therapy) (?:\w+ ){0,3}with\b|\b(?:other|with) (?:drugs|medic|agents)|\bdrugs (?:that|which|known)|\bavoid|additive|potentiat|within \d+ (?:days|weeks)/i;
 
 const OTHER_SUBJECT =
-  /hypersensitiv|allerg|cross-?(?:sensitiv|react|resist)|placebo|randomized|\b(?:rats|mice|dogs|rabbits)\b/i;
+  /hypersensitiv|sensitivity to|allerg|cross-?(?:sensitiv|react|resist)|placebo|randomized|\b(?:rats|mice|dogs|rabbits)\b/i;
 
 /** Outside the interactions section, a drug is also named as an allergy, an antidote or the other arm of a trial. */
 export const speaksOfCombining = (sentence: string): boolean =>
