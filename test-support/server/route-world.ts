@@ -1,0 +1,122 @@
+import { randomUUID } from 'node:crypto';
+
+import { startSession } from '../../server/accounts/sessions';
+import { addOperator } from '../../server/back-office/operator-tokens';
+import { openBackend } from './open-backend';
+import { amendRx, checkoutOf, move, order, rowsOf } from './ordering';
+
+const DOB = '1980-01-01';
+
+const newRx = {
+  drugName: 'Lisinopril',
+  strength: '10 mg',
+  quantity: '90',
+  prescriberName: 'Dr. Alex Fictive',
+  prescriberPhone: '6145550111',
+  method: 'mail',
+};
+
+/** Ruth, a caller in each relationship to her, and the ID of one of each thing that she owns. */
+export async function openRouteWorld() {
+  const backend = await openBackend();
+  const { db, ids, client } = backend;
+  const ofRuth = async (table) =>
+    (await rowsOf(backend, table)).find((row) => row.memberId === ids.ruth);
+  const bearing = (token) =>
+    client({ authorization: `Bearer ${token}`, 'x-device-id': 'device' });
+  const signedIn = async (id) =>
+    bearing((await startSession(db, Date.now(), id, 'password')).accessToken);
+
+  const owner = await signedIn(ids.ruth);
+  const ruth = (await rowsOf(backend, 'members')).find(
+    ({ id }) => id === ids.ruth,
+  );
+  async function invited(name, scope, accept) {
+    const id = randomUUID();
+    await db
+      .insertInto('members')
+      .values({ ...ruth, id, memberNumber: name, username: name, dob: DOB })
+      .execute();
+    await owner.post('/family/invitations', {
+      memberId: name,
+      dob: DOB,
+      scope,
+    });
+    const member = await signedIn(id);
+    const [invitation] = (await member.get('/family')).body.invitationsReceived;
+    if (accept)
+      await member.post(`/family/invitations/${invitation.id}/answer`, {
+        accept,
+      });
+    return [member, invitation.id];
+  }
+  const [pending, sentInvitation] = await invited('PENDING', 'manage', false);
+  const [view, viewGrant] = await invited('VIEW', 'view', true);
+  const [revoked, revokedGrant] = await invited('REVOKED', 'manage', true);
+  await owner.delete(`/family/grants/${revokedGrant}`);
+  await view.post('/family/invitations', {
+    memberId: ruth.memberNumber,
+    dob: ruth.dob,
+    scope: 'view',
+  });
+
+  const sample = await ofRuth('prescriptions');
+  async function prescribed(rxNumber, columns = {}) {
+    const id = randomUUID();
+    await db
+      .insertInto('prescriptions')
+      .values({ ...sample, id, rxNumber })
+      .execute();
+    await amendRx(backend, rxNumber, {
+      lastFillDate: null,
+      refillsRemaining: 2,
+      ...columns,
+    });
+    return { id, rxNumber };
+  }
+  const placed = async (rxNumber) =>
+    order(backend, owner, (await prescribed(rxNumber)).rxNumber);
+  const received = await placed('9000001');
+  const held = await placed('9000002');
+  await move(backend, held, 'on_hold', {
+    holdKind: 'payment',
+    reason: 'Declined.',
+  });
+  const renewing = await prescribed('9000003', { refillsRemaining: 0 });
+  await owner.post(`/prescriptions/${renewing.id}/renewal`);
+  const { prescriptions } = (await owner.get('/prescriptions')).body;
+
+  return {
+    ownerId: ids.ruth,
+    callers: {
+      guest: backend.guest,
+      stranger: await signedIn(ids.sam),
+      pending,
+      revoked,
+      view,
+      manage: await signedIn(ids.dana),
+      owner,
+      operator: bearing(await addOperator(backend.services, 'pat')),
+    },
+    address: (await ofRuth('addresses')).id,
+    card: (await ofRuth('paymentMethods')).id,
+    fill: (await ofRuth('fills')).id,
+    drug: prescriptions[0].drugId,
+    order: received.id,
+    orderNumber: received.orderNumber,
+    heldOrder: held.id,
+    spentRx: (await prescribed('9000004', { refillsRemaining: 0 })).id,
+    renewingRxNumber: renewing.rxNumber,
+    checkout: await checkoutOf(
+      backend,
+      owner,
+      (await prescribed('9000005')).rxNumber,
+    ),
+    newRx,
+    request: (await owner.post('/prescription-requests', newRx)).body.id,
+    sentInvitation,
+    receivedInvitation: (await owner.get('/family')).body.invitationsReceived[0]
+      .id,
+    viewGrant,
+  };
+}
