@@ -65,7 +65,7 @@ export async function openRouteWorld() {
     const id = randomUUID();
     await db
       .insertInto('prescriptions')
-      .values({ ...sample, id, rxNumber })
+      .values({ ...sample, id, lineageId: id, rxNumber })
       .execute();
     await amendRx(backend, rxNumber, {
       lastFillDate: null,

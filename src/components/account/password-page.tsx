@@ -4,7 +4,7 @@ import { changePassword } from '@/domain/account-settings/contracts';
 import { PASSWORD_RULE } from '@/domain/accounts/fields';
 import { call } from '@/infrastructure/api/call';
 import { acceptTokens } from '@/infrastructure/session/lifecycle';
-import { ActionButton, goBack, Page, showSnack, Txt } from '@/ui';
+import { ActionButton, Page, showSnack, Txt } from '@/ui';
 
 import { ConnectionNotice } from '../shared/connection-notice';
 import { FormField } from '../shared/form-field';
@@ -18,7 +18,7 @@ export function PasswordPage(): ReactElement {
     { currentPassword: '', password: '' },
     async (body) => {
       const tokens = await call(changePassword, { body });
-      goBack();
+      // This replaces every signed-in screen, starting again at Home.
       await acceptTokens(tokens, { passwordChanged: true });
       showSnack('Your password is changed.');
     },

@@ -48,7 +48,7 @@ function CardPanel({ card }: { card: PaymentMethod }): ReactElement {
           kind="secondary"
           question={{
             title: 'Remove this card?',
-            text: `New orders can't use the ${name}. Orders already placed don't change.`,
+            text: `An order on the ${name} that has not shipped will need another card. Past orders don't change.`,
             confirmLabel: 'Remove card',
           }}
           change={() => call(removeCard, { params })}

@@ -137,6 +137,7 @@ test('this device stays signed in through a password change', async () => {
   await fill({ 'Current password': 'demo1234', 'New password': 'brandnew99' });
   await press('Save password');
   await see('Your password is changed.');
+  await see('Hello, Dana');
   await launchApp(backend, '/account');
   await see('dana@example.com');
 });

@@ -57,6 +57,8 @@ async function reportToLoopback() {
 }
 
 beforeAll(() => {
+  // Sentry passes an error on to the handler before it, which under Jest would throw it again.
+  global.ErrorUtils.setGlobalHandler(() => undefined);
   // The phone's fetch is native. This one carries the SDK's own envelopes over real HTTP.
   global.fetch = async (url, { method, body }) => {
     const { status } = await axios({ url, method, data: body });
@@ -96,10 +98,10 @@ test('reports and the server log hold no drug name, birth date, card data or tok
   await press('Add a card');
   await type('Card number', '5555555555554444');
   await type('Expiration date', '12/99');
-  await backend.sql('alter table payment_methods rename to broken');
+  await backend.sql('alter table "paymentMethods" rename to broken');
   await press('Save card');
   await see('Something went wrong on our side.');
-  await backend.sql('alter table broken rename to payment_methods');
+  await backend.sql('alter table broken rename to "paymentMethods"');
   await backend.api('post', '/guest/refill', {
     rxNumber: '1234567',
     dob: '1974-03-12x',
