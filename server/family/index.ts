@@ -10,6 +10,7 @@ import { HOUR_MS } from '@/domain/shared/calendar';
 import { DONE } from '@/domain/shared/contracts';
 
 import type { Feature } from '../feature';
+import type { Services } from '../services';
 import { delegatesOf, ownersFor, revoke, setScope } from './grants';
 import {
   answer,
@@ -57,7 +58,7 @@ export const family: Feature = {
     {
       name: 'delete expired invitations',
       everyMs: HOUR_MS,
-      async run({ db, now }) {
+      async run({ db, now }: Services): Promise<void> {
         await db
           .deleteFrom('familyInvitations')
           .where('expiresAt', '<', now())

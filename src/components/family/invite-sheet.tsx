@@ -9,9 +9,9 @@ import {
 import { call } from '@/infrastructure/api/call';
 import { ActionButton, Column, OptionRow, Sheet, showSnack, Txt } from '@/ui';
 
+import { useSheetForm } from '../account/use-sheet-form';
 import { FormField } from '../shared/form-field';
 import { RefusalNotice } from '../shared/refusal-notice';
-import { useApiForm } from '../shared/use-api-form';
 import { SCOPE_WORDS } from './scope-words';
 import { useReloadFamily } from './use-family';
 
@@ -23,13 +23,12 @@ export function InviteSheet({
   onClose: () => void;
 }): ReactElement {
   const reload = useReloadFamily();
-  const form = useApiForm(
+  const form = useSheetForm(
     invitationSchema,
     { memberId: '', dob: '', scope: 'view' },
     async (body) => {
       await call(inviteRelative, { body });
       await reload();
-      form.reset();
       onClose();
       showSnack(
         'If those details match a member, they can now accept under Family access.',

@@ -9,9 +9,9 @@ import {
 import { call } from '@/infrastructure/api/call';
 import { ActionButton, Sheet } from '@/ui';
 
+import { useSheetForm } from '../account/use-sheet-form';
 import { FormField } from '../shared/form-field';
 import { RefusalNotice } from '../shared/refusal-notice';
-import { useApiForm } from '../shared/use-api-form';
 import { useReloadWallet } from './use-wallet';
 
 const BLANK = { line1: '', line2: '', city: '', state: '', zip: '' };
@@ -34,15 +34,18 @@ export function AddressSheet({
   editing,
 }: AddressSheetProps): ReactElement {
   const reloadWallet = useReloadWallet();
-  const form = useApiForm(addressFormSchema, editing ?? BLANK, async (body) => {
-    const saved = await (editing
-      ? call(editAddress, { params: { id: editing.id }, body })
-      : call(addAddress, { body }));
-    await reloadWallet();
-    form.reset(editing ? saved : BLANK);
-    onSaved?.(saved);
-    onClose();
-  });
+  const form = useSheetForm(
+    addressFormSchema,
+    editing ?? BLANK,
+    async (body) => {
+      const saved = await (editing
+        ? call(editAddress, { params: { id: editing.id }, body })
+        : call(addAddress, { body }));
+      await reloadWallet();
+      onSaved?.(saved);
+      onClose();
+    },
+  );
   return (
     <Sheet
       open={open}

@@ -57,6 +57,7 @@ function AddressPanel({ address }: { address: Address }): ReactElement {
         />
       </Row>
       <AddressSheet
+        key={formatAddress(address)}
         open={editing}
         editing={address}
         onClose={() => setEditing(false)}

@@ -8,9 +8,9 @@ import {
 import { call } from '@/infrastructure/api/call';
 import { ActionButton, Sheet, Txt } from '@/ui';
 
+import { useSheetForm } from '../account/use-sheet-form';
 import { FormField } from '../shared/form-field';
 import { RefusalNotice } from '../shared/refusal-notice';
-import { useApiForm } from '../shared/use-api-form';
 import { useReloadWallet } from './use-wallet';
 
 interface CardSheetProps {
@@ -28,13 +28,12 @@ export function CardSheet({
   onSaved,
 }: CardSheetProps): ReactElement {
   const reloadWallet = useReloadWallet();
-  const form = useApiForm(
+  const form = useSheetForm(
     cardFormSchema,
     { number: '', expiry: '' },
     async (body) => {
       const saved = await call(addCard, { body });
       await reloadWallet();
-      form.reset();
       onSaved?.(saved);
       onClose();
     },

@@ -1,15 +1,14 @@
+import { importReporter } from './import-reporter';
 import type { FailedRequest, Reporter } from './reporter';
 
 let reporter: Promise<Reporter | null> = Promise.resolve(null);
 
-/** Without a DSN the bundler drops this branch, and Sentry with it. */
 export function startCrashReports(): void {
-  if (process.env.EXPO_PUBLIC_SENTRY_DSN) {
-    const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
-    reporter = import('./reporter')
-      .then(({ startReporter }) => startReporter(dsn))
-      .catch(() => null);
-  }
+  const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
+  if (!dsn) return;
+  reporter = Promise.resolve(importReporter())
+    .then((loaded) => loaded?.startReporter(dsn) ?? null)
+    .catch(() => null);
 }
 
 /** Leaves a breadcrumb for the next report. */
