@@ -56,6 +56,10 @@ const ROUTES = {
   'POST /push/poll': [MEMBERS, { body: PUSH }],
   'POST /drugs/search': [MEMBERS, { body: { query: 'lisinopril' } }],
   'POST /pharmacies/search': [MEMBERS, { body: { zip: '43215' } }],
+  'POST /interactions/check': [
+    MEMBERS,
+    { body: (w) => ({ drugIds: [w.drug] }) },
+  ],
   'POST /pills/search': [MEMBERS, { body: { imprint: 'M 10' } }],
 
   'GET /fills': [VIEWERS],

@@ -1,7 +1,6 @@
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 
-import { flush } from '@sentry/react-native';
 import { act } from '@testing-library/react-native';
 import {
   launchApp,
@@ -65,6 +64,12 @@ beforeAll(() => {
     return { status, headers: new Map() };
   };
 });
+
+// Loading Sentry starts a timer, which would keep Jest running.
+const intervals = jest.spyOn(global, 'setInterval');
+afterAll(() =>
+  intervals.mock.results.forEach(({ value }) => clearInterval(value)),
+);
 
 beforeEach(() => {
   const quiet = jest
@@ -144,7 +149,7 @@ test('with the receiver down, the app carries on', async () => {
   await launchApp(backend);
   await signIn('dana');
   await crashAndCarryOn('/account', /Mar 12, 1974/);
-  await flush();
+  await require('@sentry/react-native').flush();
   act(() => router.push('/account'));
   await see('dana@example.com');
   expect(bodies).toEqual([]);
