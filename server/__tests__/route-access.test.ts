@@ -38,6 +38,7 @@ const ROUTES = {
   'GET /openapi.json': [ANYONE],
   'GET /pages/plan-information': [ANYONE],
   'GET /pages/mailing-instructions': [ANYONE],
+  'GET /pill-photos/:id': [ANYONE],
   'POST /auth/register': [ANYONE],
   'POST /auth/login': [ANYONE],
   'POST /auth/refresh': [ANYONE],

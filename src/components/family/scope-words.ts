@@ -10,6 +10,6 @@ export const SCOPE_WORDS: Record<
   },
   manage: {
     label: 'View and manage',
-    detail: 'Also order and cancel, with the saved addresses and cards',
+    detail: 'See records and order, with the saved addresses and cards',
   },
 };
