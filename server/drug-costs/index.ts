@@ -1,3 +1,21 @@
-import type { Feature } from '../feature';
+import { searchDrugs } from '@/domain/drug-costs/contracts';
+import { MINUTE_MS } from '@/domain/shared/calendar';
 
-export const drugCosts: Feature = {};
+import type { Feature } from '../feature';
+import { drugDirectory, findListings } from './directory';
+
+export const drugCosts: Feature = {
+  routes(api, { db }) {
+    api.handle(searchDrugs, async ({ body }) => {
+      const found = findListings(await drugDirectory(db), body.query);
+      return { drugs: found.items, respelled: found.respelled };
+    });
+  },
+  jobs: [
+    {
+      name: 'index drug names',
+      everyMs: MINUTE_MS,
+      run: async ({ db }) => void (await drugDirectory(db)),
+    },
+  ],
+};

@@ -1,1 +1,20 @@
-export type PharmacyTables = Record<never, never>;
+import type { Flag } from '../database/columns';
+
+export interface PharmacyTables {
+  pharmacies: {
+    id: string;
+    name: string;
+    address: string;
+    city: string | null;
+    state: string | null;
+    zip: string | null;
+    phone: string | null;
+    hours: string | null;
+    lat: number;
+    lng: number;
+    /** The strip of latitude that it lies in. With `lng`, this lets a plain index find an area. */
+    band: number;
+    inNetwork: Flag;
+  };
+  zips: { zip: string; lat: number; lng: number };
+}

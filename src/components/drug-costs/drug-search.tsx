@@ -1,0 +1,60 @@
+import { useState, type ReactElement } from 'react';
+
+import { searchDrugs, type FoundDrug } from '@/domain/drug-costs/contracts';
+import { Column, LinkCard, Notice, SearchField } from '@/ui';
+
+import { LookUp } from '../shared/look-up';
+import { useDebounced } from '../shared/use-debounced';
+
+const SHORTEST_QUERY = 2;
+
+interface DrugSearchProps {
+  label: string;
+  onPick: (drug: FoundDrug) => void;
+}
+
+/** A search box with its results. Picking one empties the box. */
+export function DrugSearch({ label, onPick }: DrugSearchProps): ReactElement {
+  const [typed, setTyped] = useState('');
+  const query = typed.trim();
+  const waiting = useDebounced(query) !== query;
+  return (
+    <Column gap="s">
+      <SearchField label={label} value={typed} onChangeText={setTyped} />
+      {query.length >= SHORTEST_QUERY && (
+        <LookUp
+          what="medicines"
+          contract={searchDrugs}
+          request={{ body: { query } }}
+          waiting={waiting}
+        >
+          {({ drugs, respelled }) => (
+            <>
+              {drugs.length === 0 && (
+                <Notice
+                  title="No medicine by that name"
+                  text="Check the spelling on the label, or try its other name, brand or generic."
+                />
+              )}
+              {respelled && (
+                <Notice text="Nothing is spelled that way. These names are close, so check them against your label." />
+              )}
+              {drugs.map((drug) => (
+                <LinkCard
+                  key={drug.id}
+                  icon="medical-outline"
+                  title={drug.name}
+                  detail={drug.genericName ?? undefined}
+                  onPress={() => {
+                    setTyped('');
+                    onPick(drug);
+                  }}
+                />
+              ))}
+            </>
+          )}
+        </LookUp>
+      )}
+    </Column>
+  );
+}
