@@ -1,7 +1,12 @@
-import { searchDrugs } from '@/domain/drug-costs/contracts';
+import {
+  checkDrugCost,
+  readStrengths,
+  searchDrugs,
+} from '@/domain/drug-costs/contracts';
 import { MINUTE_MS } from '@/domain/shared/calendar';
 
 import type { Feature } from '../feature';
+import { costFor, strengthsFor } from './costs';
 import { drugDirectory, findListings } from './directory';
 
 export const drugCosts: Feature = {
@@ -10,6 +15,12 @@ export const drugCosts: Feature = {
       const found = findListings(await drugDirectory(db), body.query);
       return { drugs: found.items, respelled: found.respelled };
     });
+    api.handle(readStrengths, async ({ caller, params }) => ({
+      strengths: await strengthsFor(db, caller.ownerId, params.id),
+    }));
+    api.handle(checkDrugCost, ({ caller, body }) =>
+      costFor(db, caller.ownerId, body),
+    );
   },
   jobs: [
     {

@@ -6,7 +6,7 @@ import { typedText } from '../shared/reading';
 export const PHARMACIES_AT_FIRST = 50;
 export const MOST_PHARMACIES = 1000;
 
-export const zipToSearch = typedText((text) => {
+export const zipToSearch = typedText<string>((text) => {
   const zip = /^(\d{5})(\s*[-–]?\s*\d{4})?$/.exec(text)?.[1];
   return zip ? { value: zip } : { problem: 'Enter a 5-digit ZIP code.' };
 }, 'Enter a ZIP code.');

@@ -1,0 +1,1 @@
+export { DrugCostPage as default } from '@/components/drug-costs/drug-cost-page';

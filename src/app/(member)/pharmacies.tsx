@@ -1,0 +1,1 @@
+export { PharmacyFinderPage as default } from '@/components/pharmacies/pharmacy-finder-page';

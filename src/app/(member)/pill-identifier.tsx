@@ -1,0 +1,1 @@
+export { PillIdentifierPage as default } from '@/components/pills/pill-identifier-page';

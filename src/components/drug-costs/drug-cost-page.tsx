@@ -1,0 +1,54 @@
+import { useState, type ReactElement } from 'react';
+
+import { readStrengths, type FoundDrug } from '@/domain/drug-costs/contracts';
+import { ActionButton, Column, Page, Row, Txt } from '@/ui';
+
+import { ProfileSwitcher } from '../home/profile-switcher';
+import { useHousehold } from '../session/session-context';
+import { ConnectionNotice } from '../shared/connection-notice';
+import { LookUp } from '../shared/look-up';
+import { CostCheck } from './cost-check';
+import { DrugSearch } from './drug-search';
+
+export function DrugCostPage(): ReactElement {
+  const profileId = useHousehold().active.id;
+  const [drug, setDrug] = useState<FoundDrug | null>(null);
+  return (
+    <Page title="Drug cost and coverage">
+      <ProfileSwitcher />
+      <ConnectionNotice what="Checking a price" />
+      {drug ? (
+        <>
+          <Row wrap spread>
+            <Column style={{ flexShrink: 1 }}>
+              <Txt look="heading">{drug.name}</Txt>
+              {drug.genericName ? (
+                <Txt look="detail">{drug.genericName}</Txt>
+              ) : null}
+            </Column>
+            <ActionButton
+              kind="quiet"
+              label="Change drug"
+              onPress={() => setDrug(null)}
+            />
+          </Row>
+          <LookUp
+            what="its strengths"
+            contract={readStrengths}
+            request={{ profileId, params: { id: drug.id } }}
+          >
+            {({ strengths }) => <CostCheck strengths={strengths} />}
+          </LookUp>
+        </>
+      ) : (
+        <>
+          <Txt>
+            See whether the plan covers a medicine, and what it costs by mail
+            and at a pharmacy.
+          </Txt>
+          <DrugSearch label="Brand or generic name" onPick={setDrug} />
+        </>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,114 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import { z } from 'zod';
+
+import {
+  searchPharmacies,
+  zipToSearch,
+  type Nearby,
+} from '@/domain/pharmacies/contracts';
+import { call } from '@/infrastructure/api/call';
+import { currentLocation } from '@/infrastructure/location/current-location';
+import { ActionButton, Notice, Page, Row, Spinner } from '@/ui';
+
+import { ConnectionNotice } from '../shared/connection-notice';
+import { FormField } from '../shared/form-field';
+import { LookUp } from '../shared/look-up';
+import { RefusalNotice } from '../shared/refusal-notice';
+import { useApiForm } from '../shared/use-api-form';
+import { useConnected } from '../shared/use-connected';
+import { NearbyList } from './nearby-list';
+
+const zipForm = z.object({ zip: zipToSearch });
+
+const NO_LOCATION = {
+  denied:
+    "MailRx isn't allowed to use your location. Enter a ZIP code instead.",
+  unavailable: "We couldn't get your location. Enter a ZIP code instead.",
+};
+
+/** A ZIP search with its answer, which is null until one comes. */
+interface ByZip {
+  zip: string;
+  nearby: Nearby | null;
+}
+
+export function PharmacyFinderPage(): ReactElement {
+  const connected = useConnected();
+  const [byZip, setByZip] = useState<ByZip | null>(null);
+  // Asked for once on opening and then only on request, since Android's own prompt sends the app to the back.
+  const {
+    data: here,
+    isFetching,
+    refetch,
+  } = useQuery({
+    queryKey: ['location'],
+    queryFn: currentLocation,
+    enabled: connected,
+    staleTime: Infinity,
+    gcTime: 0,
+    refetchOnReconnect: false,
+  });
+  const form = useApiForm(zipForm, { zip: '' }, async (_, { zip }) => {
+    setByZip({ zip, nearby: null });
+    const nearby = await call(searchPharmacies, { body: { zip } });
+    setByZip((latest) => (latest?.zip === zip ? { zip, nearby } : latest));
+  });
+
+  function nearMe(): ReactElement | null {
+    if (isFetching) return <Spinner label="Finding your location…" />;
+    if (here === undefined) return null;
+    if (typeof here === 'string')
+      return <Notice icon="location-outline" text={NO_LOCATION[here]} />;
+    return (
+      <LookUp
+        what="pharmacies"
+        contract={searchPharmacies}
+        request={{ body: here }}
+      >
+        {(nearby) => <NearbyList nearby={nearby} zip={undefined} />}
+      </LookUp>
+    );
+  }
+
+  return (
+    <Page title="Find a pharmacy">
+      <ConnectionNotice what="Finding a pharmacy" />
+      <FormField
+        form={form}
+        name="zip"
+        label="ZIP code"
+        kind="digits"
+        autoComplete="postal-code"
+      />
+      <RefusalNotice refusal={form.refusal} />
+      <Row wrap>
+        <ActionButton
+          label="Search"
+          icon="search"
+          disabled={!connected}
+          busy={form.busy}
+          onPress={() => {
+            Keyboard.dismiss();
+            form.submit();
+          }}
+        />
+        <ActionButton
+          kind="secondary"
+          icon="locate-outline"
+          label="Use my location"
+          disabled={!connected}
+          onPress={() => {
+            setByZip(null);
+            form.clearErrors();
+            void refetch();
+          }}
+        />
+      </Row>
+      {byZip
+        ? byZip.nearby && <NearbyList nearby={byZip.nearby} zip={byZip.zip} />
+        : nearMe()}
+    </Page>
+  );
+}

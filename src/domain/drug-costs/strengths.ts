@@ -1,0 +1,54 @@
+import type { Coverage } from '../plans/member-cost';
+import { foldText } from '../shared/wording';
+import type { Strength } from './contracts';
+
+export interface Product extends Coverage {
+  id: string;
+  name: string;
+  strength: string | null;
+  form: string | null;
+  /** The member has a prescription for this very package. */
+  prescribed: boolean;
+}
+
+/** A price list has no strength column, and spells strength and form out in the name. */
+function labelOf({ name, strength, form }: Product): string {
+  if (strength === null) {
+    const [, spelledOut] = /\s(\.?\d.*)$/.exec(name) ?? [];
+    if (spelledOut) return spelledOut.toLowerCase();
+  }
+  return [strength ?? 'Strength unknown', form?.toLowerCase()]
+    .filter(Boolean)
+    .join(' ');
+}
+
+const usefulness = (product: Product): number =>
+  4 * Number(product.prescribed) +
+  2 * Number(product.covered !== null) +
+  Number(product.unitPriceMicros !== null);
+
+/**
+ * One choice for each strength and form. Makers' prices differ, so each stands for the package that the member is
+ * prescribed, which checkout will price, and otherwise for the one that most is known about.
+ */
+export function strengthsOf(products: readonly Product[]): Strength[] {
+  const choices = new Map<string, Strength>();
+  const bestFirst = [...products].sort(
+    (a, b) => usefulness(b) - usefulness(a) || (a.id < b.id ? -1 : 1),
+  );
+  for (const product of bestFirst) {
+    const label = labelOf(product);
+    const key = foldText(label).replaceAll(/ (?=\D)/g, '');
+    const addsNothing =
+      label.startsWith('Strength unknown') &&
+      usefulness(product) === 0 &&
+      products.length > 1;
+    if (!choices.has(key) && !(addsNothing && choices.size > 0))
+      choices.set(key, { id: product.id, label });
+  }
+  const amount = ({ label }: Strength): number =>
+    Number.parseFloat(label.replaceAll(',', '')) || Number.MAX_VALUE;
+  return [...choices.values()].sort(
+    (a, b) => amount(a) - amount(b) || a.label.localeCompare(b.label),
+  );
+}
