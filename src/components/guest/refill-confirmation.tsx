@@ -34,7 +34,7 @@ export function RefillConfirmation({
       <Placeholder
         icon="checkmark"
         title="Your refill is ordered"
-        text="Keep the order number in case you need to call us."
+        text="Keep the order number for reference."
       />
       <Panel>
         <Fact label="Order number" value={orderNumber} />

@@ -3,15 +3,19 @@ import type { ReactElement } from 'react';
 
 import type { Profile } from '@/domain/accounts/contracts';
 import { countOf } from '@/domain/shared/wording';
+import { unansweredOrder } from '@/infrastructure/orders/drafts';
 import { ActionButton, LinkCard } from '@/ui';
 
 import { cartHref } from './links';
 import { useCart } from './use-cart';
+import { useDraft } from './use-draft';
 
 /** Reminds the member of a cart that they left. */
 export function CartCard({ owner }: { owner: Profile }): ReactElement | null {
   const { items } = useCart(owner.id);
-  if (items.length === 0) return null;
+  const [unanswered] = useDraft(unansweredOrder, owner.id);
+  // A cart that was sent with no reply may well have been ordered.
+  if (items.length === 0 || unanswered) return null;
   return (
     <LinkCard
       icon="cart-outline"

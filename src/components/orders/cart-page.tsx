@@ -5,6 +5,7 @@ import type { Profile } from '@/domain/accounts/contracts';
 import { mayManage } from '@/domain/accounts/scope';
 import { obstacleSchema } from '@/domain/prescriptions/contracts';
 import { formatCents } from '@/domain/shared/wording';
+import { formatCard } from '@/domain/wallet/cards';
 import type { ApiError } from '@/infrastructure/api/api-error';
 import { savedPrescriptions } from '@/infrastructure/prescriptions/saved-prescriptions';
 import { ActionButton, Fact, Page, Placeholder, Txt } from '@/ui';
@@ -47,6 +48,7 @@ function FilledCart({
   const mayAct = useMayAct(owner);
   const checkout = useCheckout(owner, cart.items);
   const { quote, ready, missing } = checkout;
+  const card = quote?.totalCents ? checkout.card.chosen : undefined;
   const place = usePlaceOrder(
     owner.id,
     'replace',
@@ -65,7 +67,10 @@ function FilledCart({
             missing && <Txt look="detail">{missing}</Txt>
           )}
           {quote && !missing && (
-            <Fact label="Total" value={formatCents(quote.totalCents)} />
+            <Fact
+              label={card ? `Total on ${formatCard(card)}` : 'Total'}
+              value={formatCents(quote.totalCents)}
+            />
           )}
           <ActionButton
             label="Place order"

@@ -6,6 +6,7 @@ import type { Order } from '@/domain/orders/contracts';
 import { isInProgress } from '@/domain/orders/progress';
 import { hasShipped } from '@/domain/orders/timeline';
 import { PUSH_WORDING } from '@/domain/push/contracts';
+import { savedHistory } from '@/infrastructure/history/saved-history';
 import {
   savedKey,
   type Snapshot,
@@ -27,7 +28,6 @@ import { orderHref } from './links';
 import { KnownChanges, latestChangeOf } from './order-news';
 
 const REGISTER_AGAIN_MS = 30_000;
-const savedHistory = { name: 'history' };
 
 /** Registers a channel whenever the app connects, and listens to it. */
 function useChannel(
