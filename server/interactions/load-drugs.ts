@@ -5,7 +5,7 @@ import {
   ingredientsOf,
   type DrugNames,
 } from '@/domain/interactions/formula';
-import { classesOf } from '@/domain/interactions/membership';
+import { classesOf, withParentDrugs } from '@/domain/interactions/membership';
 import type { LabelReading } from '@/domain/interactions/read-label';
 
 import type { Db } from '../database/engine';
@@ -35,7 +35,10 @@ export async function loadDrugs(
     .execute();
   const drugs = asked.map((drug) => ({ drug, ...identify(drug, known) }));
   const formulas = anyOf(
-    drugs.flatMap(({ formulas, ingredients }) => [...formulas, ...ingredients]),
+    drugs.flatMap(({ formulas, ingredients }) => [
+      ...formulas,
+      ...withParentDrugs(ingredients),
+    ]),
   );
 
   const [rows, tradeNames, examples] = await Promise.all([
@@ -80,6 +83,7 @@ export async function loadDrugs(
     const isOwn = ({ formula }: { formula: string }): boolean =>
       formulas.includes(formula) || ingredients.includes(formula);
     const own = labels.filter(isOwn);
+    const kin = withParentDrugs(ingredients);
     const covered = own.flatMap(({ formula }) => ingredientsOf(formula));
     return {
       id: drug.id,
@@ -92,8 +96,10 @@ export async function loadDrugs(
         unknownPart || ingredients.some((name) => !covered.includes(name)),
       classes: classesOf({
         listed: drug.classes,
-        ownClasses: own.flatMap(({ ownClasses }) => ownClasses),
-        examples: examples.filter((row) => ingredients.includes(row.drug)),
+        ownClasses: labels
+          .filter((label) => isOwn(label) || kin.includes(label.formula))
+          .flatMap(({ ownClasses }) => ownClasses),
+        examples: examples.filter((row) => kin.includes(row.drug)),
       }),
     };
   });

@@ -25,6 +25,20 @@ const texts = z
       .filter(Boolean),
   );
 
+const aboutSchema = z.object(
+  {
+    generic_name: texts,
+    brand_name: texts,
+    substance_name: texts,
+    product_type: texts,
+    route: texts,
+    pharm_class_epc: texts,
+    pharm_class_moa: texts,
+    pharm_class_cs: texts,
+  },
+  { error: 'must be an object' },
+);
+
 const recordSchema = z.object(
   {
     set_id: texts,
@@ -41,21 +55,8 @@ const recordSchema = z.object(
     description: texts,
     indications_and_usage: texts,
     mechanism_of_action: texts,
-    openfda: z
-      .object(
-        {
-          generic_name: texts,
-          brand_name: texts,
-          substance_name: texts,
-          product_type: texts,
-          route: texts,
-          pharm_class_epc: texts,
-          pharm_class_moa: texts,
-          pharm_class_cs: texts,
-        },
-        { error: 'must be an object' },
-      )
-      .nullish(),
+    spl_product_data_elements: texts,
+    openfda: aboutSchema.nullish(),
   },
   { error: 'must be an object' },
 );
@@ -111,6 +112,22 @@ function sectionsOf(record: LabelRecord): LabelText['sections'] {
   };
 }
 
+/**
+ * Many labels have an empty `openfda`. Their product data runs brand, generic name and ingredients together, and
+ * is read only where letter case parts them and the first ingredient confirms the generic name.
+ */
+function aboutOf(record: LabelRecord): z.infer<typeof aboutSchema> {
+  const about = record.openfda ?? aboutSchema.parse({});
+  if (about.generic_name.length + about.substance_name.length > 0) return about;
+  const [, brand, generic, ingredient = ''] =
+    /^([A-Z][A-Za-z]+) ([a-z][a-z, ]{3,200}) ([A-Z]{4,})\b/.exec(
+      record.spl_product_data_elements[0] ?? '',
+    ) ?? [];
+  return brand && generic?.includes(ingredient.toLowerCase())
+    ? { ...about, brand_name: [brand], generic_name: [generic.toUpperCase()] }
+    : about;
+}
+
 /** Reads one record of openFDA's drug label JSON. A string is the reason to skip it. */
 export function labelOf(value: unknown): Label | string {
   const { data: record, error } = recordSchema.safeParse(value);
@@ -120,11 +137,11 @@ export function labelOf(value: unknown): Label | string {
       `${issue?.path.join('.') || 'A label'} ${issue?.message}.`,
     );
   }
-  const about = record.openfda;
+  const about = aboutOf(record);
   const generic =
-    about?.generic_name.at(-1) ??
-    (about?.substance_name.join(', ') || about?.brand_name[0]);
-  if (!about || !generic) return 'no drug name';
+    about.generic_name.at(-1) ??
+    (about.substance_name.join(', ') || about.brand_name[0]);
+  if (!generic) return 'no drug name';
   const substances = about.substance_name.flatMap(ingredientsIn);
   const ingredients =
     substances.length > 0 ? substances : ingredientsIn(generic);

@@ -27,7 +27,10 @@ function namesOf({ formula, products }: Label): LabelTables['labelNames'][] {
   const names = new Map([[ingredients.join(' '), false]]);
   for (const { name, genericName, prescription } of products) {
     const key = nameKey(name);
-    if (!key || names.has(key)) continue;
+    // Stores sell different drugs under one description, such as "Allergy Relief".
+    const description =
+      !prescription && key.includes(' ') && key !== nameKey(genericName);
+    if (!key || description || names.has(key)) continue;
     names.set(
       key,
       prescription && /^[a-z]{4,}$/.test(key) && !genericName.includes(key),

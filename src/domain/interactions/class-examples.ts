@@ -27,6 +27,14 @@ function listedNames(text: string): string[] {
   return names;
 }
 
+function memberBefore(before: string, after: string): string {
+  const onlyAlongside =
+    /\b(?:use|administration) of [\w -]+ and other $/i.test(before) ||
+    (/, an? $/.test(before) && /^ (?:and|or) /.test(after));
+  const member = onlyAlongside ? '' : (ONE_MEMBER.exec(before)?.[1] ?? '');
+  return ingredientsIn(member).at(-1)?.replace(/.* /, '') ?? '';
+}
+
 /** The drugs that a sentence gives as members of the classes it names. */
 export function examplesIn(
   sentence: string,
@@ -39,14 +47,13 @@ export function examplesIn(
     const opening = LIST_OPENING.exec(after)?.[0];
     const listed = opening ? listedNames(after.slice(opening.length)) : [];
     // After a heading, "MAO inhibitors: doxepin and ...", prose is as likely as a list.
-    const isHeading = /:\W*$/.test(opening ?? '') && !/example/i.test(opening ?? '');
-    const member = ONE_MEMBER.exec(
+    const isHeading =
+      /:\W*$/.test(opening ?? '') && !/example/i.test(opening ?? '');
+    const member = memberBefore(
       sentence.slice(Math.max(0, start - 80), start),
-    )?.[1];
-    return [
-      ...(listed.length > 2 || !isHeading ? listed : []),
-      ...(member ? ingredientsIn(member).map((name) => name.replace(/.* /, '')) : []),
-    ]
+      after,
+    );
+    return [...(listed.length > 2 || !isHeading ? listed : []), member]
       .filter((drug) => drug.length > 3 && drug.length < 60)
       .flatMap((drug) => names.map((name): ClassExample => [drug, name]));
   });
@@ -54,4 +61,6 @@ export function examplesIn(
 
 /** Whether the class only describes one drug here, as in "ketoconazole, a CYP3A inhibitor". */
 export const describesOneDrug = (before: string): boolean =>
-  /(?:,| \() ?an? (?:[\w-]+ )?$| is (?:not |both |also )?an? [\w, -]*$/i.test(before);
+  /(?:,| \() ?an? (?:[\w-]+ )?$| is (?:not |both |also )?an? [\w, -]*$/i.test(
+    before,
+  );

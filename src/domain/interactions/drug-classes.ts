@@ -1,6 +1,6 @@
 /**
  * The words that labels use for classes of drugs. Which drugs are in a class is never stated here: it is read from
- * the labels. A class's name is also its stored key, and completes "Labels count this drug among ...".
+ * the labels. A class's name is also its stored key, and completes "This check counts the drug among ...".
  */
 interface DrugClass {
   name: string;
@@ -43,7 +43,10 @@ const CLASSES: readonly DrugClass[] = [
     '(?:class|group) (?:IA|1A|III)(?: anti arrhythmics?)?',
     { within: [QT_DRUGS, ANTIARRHYTHMICS] },
   ),
-  named(ANTIARRHYTHMICS, 'class (?:IC?|1C?) (?:(?:and|or) (?:class )?III )?anti arrhythmics?|(?<!(?:IA|1A|III|\\)) )anti arrhythmics?'),
+  named(
+    ANTIARRHYTHMICS,
+    'class (?:IC?|1C?) (?:(?:and|or) (?:class )?III )?anti arrhythmics?|(?<!(?:IA|1A|III|\\)) )anti arrhythmics?',
+  ),
   named(
     MAO_INHIBITORS,
     'MAO Is?|(?:MAO|mono amine oxidase)(?: \\(MAO\\))?(?: (?:type )?[AB])? inhibit(?:ors?|ory)|inhibitors? of (?:all )?(?:MAO|monoamine oxidase)',
@@ -213,11 +216,14 @@ function enzymeClasses(wording: string): string[] {
 /** Every class that a text names, in the text's order. */
 export function classMentions(text: string): ClassMention[] {
   const find = (wording: RegExp, names: (found: string) => string[]) =>
-    [...text.matchAll(wording)].map(({ 0: found, index }) => ({
-      names: names(found),
-      start: index,
-      end: index + found.length,
-    }));
+    // `matchAll` copies its pattern, which costs more than most searches do.
+    (text.search(wording) < 0 ? [] : [...text.matchAll(wording)]).map(
+      ({ 0: found, index }) => ({
+        names: names(found),
+        start: index,
+        end: index + found.length,
+      }),
+    );
   return [
     ...CLASSES.flatMap(({ name, wording }) => find(wording, () => [name])),
     ...find(ENZYME_CLASS, enzymeClasses),

@@ -1,4 +1,4 @@
-import { MINERALS } from '../history/drug-words';
+import { MINERALS, SALTS } from '../history/drug-words';
 import { ingredientWords } from '../history/medicine';
 
 /** A name without its salt, strength and form: the key under which labels are found. */
@@ -49,8 +49,17 @@ type KnownNames = readonly { name: string; formula: string }[];
 const LONGEST_RUN = 4;
 const MOST_WORDS = 40;
 
+/** Price lists cut salts short, as in "Diclofenac POT". "Hydro" may as well begin a second drug. */
+const isCutSalt = (word: string, name: string): boolean =>
+  word.length > 2 &&
+  !word.startsWith('hyd') &&
+  name.toLowerCase().includes(` ${word}`) &&
+  [...SALTS].some((salt) => salt !== word && salt.startsWith(word));
+
 const wordsOf = (name: string | null): string[] =>
-  ingredientWords(name ?? '').slice(0, MOST_WORDS);
+  ingredientWords(name ?? '')
+    .slice(0, MOST_WORDS)
+    .filter((word) => !isCutSalt(word, name ?? ''));
 
 /** The runs of words that start at a place, longest first. */
 function runsAt(words: readonly string[], start: number): string[][] {

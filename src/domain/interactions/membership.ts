@@ -9,6 +9,18 @@ interface Evidence {
   examples: readonly { drugClass: string; labels: number }[];
 }
 
+/** By the rules for naming drugs, these mark one isomer of a drug, or a prodrug of it. */
+const RELATIVE_PREFIXES = ['es', 'lev', 'levo', 'dex', 'dextro', 'ar', 'fos'];
+
+/** The names whose classes these ingredients take: their own, and "omeprazole" for "esomeprazole". */
+export const withParentDrugs = (ingredients: readonly string[]): string[] =>
+  ingredients.flatMap((name) => [
+    name,
+    ...RELATIVE_PREFIXES.filter((prefix) => name.startsWith(prefix)).map(
+      (prefix) => name.slice(prefix.length),
+    ),
+  ]);
+
 const STRENGTH = /^(?:strong|moderate|weak) /;
 
 /** Labels disagree on how strongly a drug inhibits or induces an enzyme. The commonest word stands. */
@@ -38,7 +50,9 @@ export function classesOf({
     [
       ...classMentions(listed ?? '').flatMap(({ names }) => names),
       ...ownClasses,
-      ...examples.filter((example) => !isOutvoted(example, examples)).map(({ drugClass }) => drugClass),
+      ...examples
+        .filter((example) => !isOutvoted(example, examples))
+        .map(({ drugClass }) => drugClass),
     ].flatMap(withWiderClasses),
   );
 }

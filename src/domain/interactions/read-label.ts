@@ -179,7 +179,9 @@ export function readLabel(label: LabelText): LabelReading {
   const own = classesOfOwnDrug(label, warnings, all, examples);
   const passages = sections.flatMap(({ severity, sentences }) =>
     sentences
-      .flatMap((sentence) => passageOf(severity, sentence, { names: label.ownNames, classes: own }))
+      .flatMap((sentence) =>
+        passageOf(severity, sentence, { names: label.ownNames, classes: own }),
+      )
       .sort((a, b) => Number(prohibits(b.text)) - Number(prohibits(a.text))),
   );
   // Two drugs that each prolong the QT interval add up, even where neither label says so.

@@ -6,7 +6,7 @@ const SECTION_TITLE =
 
 /** The end of a sentence, a bullet, or a subsection's number. */
 const BOUNDARY =
-  /(?<=\.)(?<!\b(?:e\.g|i\.e|eg|vs|St|U\.S|No)\.) (?=[A-Z\d])|[•●▪■◦]|(?:^| )[4-7]\.\d{1,2} (?=[A-Z][a-zA-Z])/;
+  /(?<=\.)(?<!\b(?:e\.g|i\.e|eg|vs|St|U\.S|No)\.) (?=[A-Z\d])|[•●▪■◦]|(?<=^| )[4-7]\.\d{1,2} (?=[A-Z][a-zA-Z])/;
 
 /** A section's sentences, without its numbers and cross-references. A flattened table comes out as long ones. */
 export function sentencesOf(section: string): string[] {
@@ -36,7 +36,7 @@ const DENIAL = new RegExp(
 );
 
 const PROHIBITION =
-  /contraindicat|\bavoid|not recommended|\b(?:should|must|do) not (?:be )?(?:use|take|give|admin|co-?admin|combin|start)|\bfatal|life-threatening|↑|↓/i;
+  /contraindicat|\bavoid|not recommended|\b(?:should|must|do) not (?:be )?(?:use|take|give|admin|co-?admin|combin|start|increase|exceed)|\bfatal|life-threatening|↑|↓/i;
 
 const CONTRAST = /\b(?:however|but|whereas|although|except|unlike)\b/i;
 
