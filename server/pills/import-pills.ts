@@ -1,6 +1,6 @@
 import { dirname } from 'node:path';
 
-import { readNdc } from '@/domain/drugs/ndc';
+import { formatNdc, readNdc } from '@/domain/drugs/ndc';
 import { colorsIn, shapeIn } from '@/domain/pills/appearance';
 import { foldText } from '@/domain/shared/wording';
 
@@ -37,11 +37,15 @@ function ownColumns(photo: CellReader<Photo>): TableFormat<PillRecord> {
     required: ['name', 'imprint', 'color', 'shape'],
     optional: ['ndc', 'strength', 'image'],
     toRow(cells) {
-      const drugName = cells.required('name', cell.text);
       const imprint = cells.optional('imprint', cell.identifier) ?? '';
       const color = cells.required('color', colorCell);
       const shape = cells.required('shape', shapeCell);
       const ndc = cells.optional('ndc', readNdc) ?? null;
+      // Leaving out a nameless pill would make its look-alikes seem certain.
+      const drugName = ndc
+        ? (cells.optional('name', cell.text) ??
+          `Name unknown (NDC ${formatNdc(ndc)})`)
+        : cells.required('name', cell.text);
       const strength = cells.optional('strength', cell.text);
       // One NDC can hold several pills, as a pack of contraceptives does.
       const product = ndc ?? foldText(`${drugName} ${strength ?? ''}`);
