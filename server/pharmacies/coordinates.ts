@@ -4,7 +4,8 @@ import type { CellReader } from '../imports/cells';
 function degrees(most: number): CellReader<number> {
   return (cell) => {
     const text = cell.replace('−', '-').replace(',', '.');
-    return /^[+-]?\d+(\.\d*)?$/.test(text) && Math.abs(Number(text)) <= most
+    return /^[+-]?\d+(\.\d*)?(e[+-]?\d+)?$/i.test(text) &&
+      Math.abs(Number(text)) <= most
       ? { value: Number(text) }
       : { problem: `Write decimal degrees from -${most} to ${most}.` };
   };

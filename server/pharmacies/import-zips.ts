@@ -10,7 +10,7 @@ type ZipRecord = PharmacyTables['zips'];
 
 /** The file has no header. */
 const GEONAMES_COLUMNS = new Columns(
-  'country zip place state statecode county countycode town towncode latitude longitude'.split(
+  'country zip place state statecode county countycode town towncode latitude longitude accuracy'.split(
     ' ',
   ),
 );
@@ -19,7 +19,7 @@ const GEONAMES_COLUMNS = new Columns(
 const COUNTRIES = new Set('US PR VI GU AS MP FM MH PW'.split(' '));
 
 function toRow(values: string[]): ZipRecord | string {
-  if (values.length < GEONAMES_COLUMNS.keys.length)
+  if (values.length !== GEONAMES_COLUMNS.keys.length)
     throw new RecordError(
       'It is not a GeoNames postal-code row, which has 12 values separated by tabs.',
     );
@@ -35,7 +35,7 @@ function toRow(values: string[]): ZipRecord | string {
 export const zipsImporter: Importer<ZipRecord> = {
   async *read(file) {
     // A tab is white space, so trimming would swallow the empty columns.
-    const dialect = { delimiter: '\t', quote: false, ltrim: false };
+    const dialect = { delimiter: '\t', ltrim: false };
     for await (const [rowNumber, values] of readRecords(file, dialect))
       yield findingOf(`Row ${rowNumber}`, () => toRow(values));
   },
