@@ -32,6 +32,12 @@ const settingsSchema = z
     PLAN_INFO_URL: z
       .url({ protocol: /^https$/, error: 'must be an https:// URL' })
       .optional(),
+    EXPO_PUBLIC_SENTRY_DSN: z
+      .url({
+        protocol: /^https?$/,
+        error: 'must be an http:// or https:// URL',
+      })
+      .optional(),
     LOG_LEVEL: z
       .enum(['silent', 'error', 'warn', 'info', 'debug'])
       .default('info'),

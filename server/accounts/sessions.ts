@@ -98,7 +98,7 @@ export async function endSession(db: Db, sessionId: string): Promise<void> {
   await db.deleteFrom('sessions').where('id', '=', sessionId).execute();
 }
 
-/** Ends every sign-in of a member and revokes their biometric tokens. */
+/** Ends every sign-in of a member and revokes their biometric and push tokens. */
 export async function signOutEverywhere(
   trx: Db,
   memberId: string,
@@ -109,6 +109,7 @@ export async function signOutEverywhere(
     .deleteFrom('biometricTokens')
     .where('memberId', '=', memberId)
     .execute();
+  await trx.deleteFrom('pushTokens').where('memberId', '=', memberId).execute();
 }
 
 export async function rotateTokens(

@@ -2,6 +2,7 @@ import type { AccountTables } from '../accounts/tables';
 import type { AuditTables } from '../audit/audit-log';
 import type { BackOfficeTables } from '../back-office/tables';
 import type { DrugTables } from '../drugs/tables';
+import type { FamilyTables } from '../family/tables';
 import type { HistoryTables } from '../history/tables';
 import type { LabelTables } from '../interactions/tables';
 import type { OrderTables } from '../orders/tables';
@@ -18,6 +19,7 @@ export interface Tables
     AuditTables,
     BackOfficeTables,
     DrugTables,
+    FamilyTables,
     HistoryTables,
     LabelTables,
     OrderTables,

@@ -1,7 +1,6 @@
 import type { Flag, Instant } from '../database/columns';
-import type { FamilyTables } from '../family/tables';
 
-export interface WalletTables extends FamilyTables {
+export interface WalletTables {
   paymentMethods: {
     id: string;
     memberId: string;

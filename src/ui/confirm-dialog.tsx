@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 
 import { ActionButton } from './action-button';
+import { Snackbar } from './snackbar';
 import { cardSurface, palette, space } from './theme';
 import { Txt } from './txt';
 
@@ -50,6 +51,7 @@ export function ConfirmDialog({
           <ActionButton label={cancelLabel} kind="quiet" onPress={onCancel} />
         </View>
       </ScrollView>
+      <Snackbar />
     </Modal>
   );
 }

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './icon-button';
 import { Row } from './layout';
+import { Snackbar } from './snackbar';
 import { column, corner, palette, space } from './theme';
 import { Txt } from './txt';
 
@@ -95,6 +96,7 @@ export function Sheet({
             </InSheet>
           </BottomSheet>
         </View>
+        <Snackbar />
       </GestureHandlerRootView>
     </Modal>
   );

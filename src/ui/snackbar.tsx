@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useId, type ReactElement } from 'react';
 import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -20,7 +20,11 @@ interface Snack {
   action?: { label: string; run: () => void };
 }
 
-const useSnack = create<{ snack: Snack | null }>(() => ({ snack: null }));
+/** A modal covers the page, so each has its own `Snackbar`. The last of these hosts draws the toast. */
+const useSnack = create<{ snack: Snack | null; hosts: string[] }>(() => ({
+  snack: null,
+  hosts: [],
+}));
 
 /** Shows a toast. One with an action stays longer, to give time to reach it. */
 export const showSnack = (text: string, action?: Snack['action']): void =>
@@ -30,7 +34,17 @@ export const dismissSnack = (): void => useSnack.setState({ snack: null });
 
 /** Where toasts appear: at the top, clear of the keyboard, the tab bar and a page's main button. */
 export function Snackbar(): ReactElement | null {
-  const { snack } = useSnack();
+  const id = useId();
+  useEffect(() => {
+    useSnack.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
+    return () =>
+      useSnack.setState(({ hosts }) => ({
+        hosts: hosts.filter((host) => host !== id),
+      }));
+  }, [id]);
+  const snack = useSnack((state) =>
+    state.hosts.at(-1) === id ? state.snack : null,
+  );
   const insets = useSafeAreaInsets();
   useEffect(() => {
     if (!snack) return undefined;
