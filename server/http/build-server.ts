@@ -62,13 +62,14 @@ export async function buildServer(
     await sql`select 1`.execute(services.db);
     return { status: 'ok' as const, demo: services.demo };
   });
+  const dsn = services.settings.EXPO_PUBLIC_SENTRY_DSN;
   await fastify.register(async (pages) => {
     await pages.register(helmet, {
       contentSecurityPolicy: {
         directives: {
           upgradeInsecureRequests: null,
           frameAncestors: ["'none'"],
-          connectSrc: ["'self'"],
+          connectSrc: ["'self'", ...(dsn ? [new URL(dsn).origin] : [])],
         },
       },
     });

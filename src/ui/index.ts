@@ -25,3 +25,4 @@ export * from './theme';
 export * from './txt';
 export * from './use-bundled-fonts';
 export * from './use-pull-to-refresh';
+export * from './day-picker';

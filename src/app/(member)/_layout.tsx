@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { HistoryFilters } from '@/components/history/history-filters';
 import { KeepIdCards } from '@/components/id-card/keep-id-cards';
 import { STACK_OPTIONS } from '@/components/navigation/stack-options';
 import { KeepSaved } from '@/components/shared/keep-saved';
@@ -19,9 +20,11 @@ export default function MemberLayout(): ReactElement | null {
       <KeepSaved resource={savedHistory} />
       <KeepIdCards />
       <OrderingProvider>
-        <Stack screenOptions={STACK_OPTIONS}>
-          <Stack.Screen name="(tabs)" />
-        </Stack>
+        <HistoryFilters>
+          <Stack screenOptions={STACK_OPTIONS}>
+            <Stack.Screen name="(tabs)" />
+          </Stack>
+        </HistoryFilters>
       </OrderingProvider>
     </MemberArea>
   );

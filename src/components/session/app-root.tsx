@@ -11,6 +11,7 @@ import {
 } from '@/infrastructure/api/query-client';
 import { hideFromAppSwitcher } from '@/infrastructure/device/app-switcher';
 import { watchNetwork } from '@/infrastructure/device/connectivity';
+import { documents } from '@/infrastructure/documents/documents';
 import { keepAppShell } from '@/infrastructure/offline/app-shell';
 import {
   closeIfIdle,
@@ -56,6 +57,7 @@ export function AppRoot({ children }: { children: ReactNode }): ReactElement {
   useStartUp();
   // A toast's action belongs to the sign-in that raised it.
   useEffect(dismissSnack, [phase]);
+  useEffect(() => documents.removeTemporaryFiles(), [phase]);
   return (
     <GestureHandlerRootView style={styles.root} onTouchStart={noteActivity}>
       <StatusBar style="dark" />

@@ -7,7 +7,9 @@ export const SALTS =
   words(`acetate anhydrous besylate bitartrate bromide calcium citrate dihydrate dihydrochloride dipropionate
   disodium fumarate hbr hcl hemihydrate hyclate hydrobromide hydrochloride magnesium maleate medoxomil mesylate mono
   monohydrate na oxalate phosphate potassium prop propionate sesquihydrate sod sodium succ succinate sul sulf sulfate tart
-  tartrate tosylate trihydrate`);
+  tartrate tosylate trihydrate axetil benzoate bisulfate camsylate chloride choline cilexetil decanoate dimeglumine
+  dimesylate diphosphate ditosylate erbumine esylate etexilate gluconate hemifumarate isethionate lactate malate meglumine
+  methylsulfate nitrate olamine pamoate propanediol proxetil acetonide tromethamine valerate`);
 
 /** After one of these, the salt is the medicine: potassium chloride is not potassium citrate. */
 export const MINERALS = words(

@@ -1,0 +1,1 @@
+export { MedicineListPage as default } from '@/components/medicines/medicine-list-page';

@@ -1,0 +1,1 @@
+export { SpendingPage as default } from '@/components/history/spending-page';

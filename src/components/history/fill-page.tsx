@@ -1,0 +1,134 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { sameMedicine } from '@/domain/history/entries';
+import {
+  factsOf,
+  REVERSAL_NOTE,
+  type FillFact,
+} from '@/domain/history/fill-facts';
+import { labelOf } from '@/domain/history/medicine';
+import { formatDate } from '@/domain/shared/calendar';
+import { fullName } from '@/domain/shared/wording';
+import { receiptHtml } from '@/domain/statements/statement-html';
+import {
+  ActionButton,
+  Column,
+  Fact,
+  LinkCard,
+  Notice,
+  Page,
+  Panel,
+  Placeholder,
+  Txt,
+} from '@/ui';
+
+import { CallButton } from '../shared/call-button';
+import { Freshness } from '../shared/freshness';
+import { NotLoaded } from '../shared/not-loaded';
+import { DocumentButtons } from '../statements/document-buttons';
+import { fillLink, storyLink } from './links';
+import { useLinkedEntries } from './use-linked-entries';
+
+const facts = (list: readonly FillFact[]): ReactElement[] =>
+  list.map(([label, value]) => (
+    <Fact key={label} label={label} value={value} />
+  ));
+
+export function FillPage(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const history = useLinkedEntries();
+  const { entries, member } = history;
+  const entry = entries.find(({ fill }) => fill.id === id);
+  if (!entry) {
+    return (
+      <Page title="Fill">
+        {history.complete ? (
+          <Placeholder
+            icon="help-circle-outline"
+            title="This fill is not on record"
+            text="Go back to History to find it."
+          />
+        ) : (
+          <NotLoaded what="this fill" state={history} />
+        )}
+      </Page>
+    );
+  }
+
+  const { fill } = entry;
+  const { payment, medicine, source } = factsOf(fill);
+  const siblings = sameMedicine(entries, member.id, entry.medicine);
+  const position = siblings.indexOf(entry);
+  const neighbors = {
+    Previous: siblings[position + 1],
+    Next: siblings[position - 1],
+  };
+  const open = (pathname: string, target: string) => (): void =>
+    router.push({ pathname, params: { id: target, member: member.id } });
+  return (
+    <Page key={fill.id} title="Fill">
+      <Column>
+        <Txt look="heading">{labelOf(fill)}</Txt>
+        <Txt>{`Filled ${formatDate(fill.fillDate)} for ${fullName(member)}`}</Txt>
+      </Column>
+      {fill.status === 'reversed' && (
+        <Notice tone="caution" title="Reversed" text={REVERSAL_NOTE} />
+      )}
+      <Panel title="Who paid">{facts(payment)}</Panel>
+      <Panel title="Medicine">{facts(medicine)}</Panel>
+      <Panel title="Pharmacy and prescriber">
+        {facts(source)}
+        {fill.prescriberPhone && (
+          <CallButton
+            phone={fill.prescriberPhone}
+            who={fill.prescriberName ?? 'the prescriber'}
+          />
+        )}
+      </Panel>
+      <LinkCard
+        icon="pulse-outline"
+        title="This medicine's story"
+        detail="Supply, gaps and changes over time"
+        onPress={() => router.push(storyLink(member.id, fill.id))}
+      />
+      <Column gap="s">
+        {Object.entries(neighbors).map(
+          ([which, other]) =>
+            other && (
+              <ActionButton
+                key={which}
+                kind="secondary"
+                label={`${which} fill: ${formatDate(other.fill.fillDate)}`}
+                onPress={() =>
+                  router.replace(fillLink(member.id, other.fill.id))
+                }
+              />
+            ),
+        )}
+        {fill.orderId && (
+          <ActionButton
+            kind="secondary"
+            label="View order"
+            onPress={open('/order/[id]', fill.orderId)}
+          />
+        )}
+        {fill.prescriptionId && (
+          <ActionButton
+            kind="secondary"
+            label="View prescription"
+            onPress={open('/prescription/[id]', fill.prescriptionId)}
+          />
+        )}
+      </Column>
+      <Panel title="Receipt">
+        <DocumentButtons
+          what="receipt"
+          fileName={`receipt-${fill.fillDate}`}
+          html={() => receiptHtml(entry, member, history.updatedAt ?? 0)}
+        />
+      </Panel>
+      <Freshness state={history} />
+    </Page>
+  );
+}

@@ -1,0 +1,179 @@
+import { useMemo, useState, type ReactElement } from 'react';
+
+import { describeRange, type DateRange } from '@/domain/history/date-range';
+import { medicineOptions, searchFor, yearsOf } from '@/domain/history/filters';
+import { countOf, dotted } from '@/domain/shared/wording';
+import {
+  ActionButton,
+  Chip,
+  Column,
+  OptionRow,
+  Row,
+  SearchField,
+  Sheet,
+  Txt,
+} from '@/ui';
+
+import { useHousehold } from '../session/session-context';
+import { DayField } from '../shared/day-field';
+import { PersonChoice } from '../shared/person-choice';
+import { EVERYONE, type HistoryView } from './history-filters';
+
+const MOST_MEDICINES_LISTED = 40;
+
+function RangeChoice({
+  view: {
+    entries,
+    filters: { range },
+    span,
+    change,
+  },
+}: {
+  view: HistoryView;
+}): ReactElement {
+  const { today } = useHousehold();
+  const years = useMemo(() => yearsOf(entries, today), [entries, today]);
+  const presets: DateRange[] = [
+    ...[3, 6, 12].map((months) => ({ kind: 'months', months }) as const),
+    ...years.map((year) => ({ kind: 'year', year }) as const),
+    { kind: 'all' },
+  ];
+  const backwards = span.from && span.to && span.from > span.to;
+  return (
+    <Column gap="s">
+      <Txt look="strong">Date range</Txt>
+      <Row wrap role="radiogroup" aria-label="Date range">
+        {presets.map((preset) => {
+          const name = describeRange(preset);
+          return (
+            <Chip
+              key={name}
+              label={name === today.slice(0, 4) ? 'This year' : name}
+              selected={
+                range.kind !== 'custom' && name === describeRange(range)
+              }
+              onPress={() => change({ range: preset })}
+            />
+          );
+        })}
+        <Chip
+          label="Custom"
+          selected={range.kind === 'custom'}
+          onPress={() => change({ range: { kind: 'custom', ...span } })}
+        />
+      </Row>
+      {range.kind === 'custom' && (
+        <>
+          <DayField
+            label="From"
+            value={range.from}
+            onChange={(from) => change({ range: { ...range, from } })}
+          />
+          <DayField
+            label="To"
+            value={range.to}
+            error={backwards ? 'The end is before the start.' : undefined}
+            onChange={(to) => change({ range: { ...range, to } })}
+          />
+        </>
+      )}
+    </Column>
+  );
+}
+
+function MedicineChoice({
+  view: {
+    entries,
+    filters: { medicines },
+    change,
+  },
+}: {
+  view: HistoryView;
+}): ReactElement {
+  const [search, setSearch] = useState('');
+  const options = useMemo(() => medicineOptions(entries), [entries]);
+  const matches = searchFor(search);
+  const found = options.filter(({ name, otherNames }) =>
+    matches([name, ...otherNames]),
+  );
+  return (
+    <Column gap="s">
+      <Txt look="strong">Medicine</Txt>
+      <SearchField
+        label="Find a medicine"
+        value={search}
+        onChangeText={setSearch}
+      />
+      {found
+        .slice(0, MOST_MEDICINES_LISTED)
+        .map(({ key, name, otherNames, fillCount }) => {
+          const others = medicines.filter((medicine) => medicine.key !== key);
+          const checked = others.length < medicines.length;
+          return (
+            <OptionRow
+              key={key}
+              kind="checkbox"
+              label={name}
+              detail={dotted(
+                ...otherNames,
+                `${countOf(fillCount, 'fill')} in all`,
+              )}
+              checked={checked}
+              onPress={() =>
+                change({
+                  medicines: checked ? others : [...others, { key, name }],
+                })
+              }
+            />
+          );
+        })}
+      {found.length > MOST_MEDICINES_LISTED && (
+        <Txt look="detail">
+          Search to find the other {found.length - MOST_MEDICINES_LISTED}.
+        </Txt>
+      )}
+      {found.length === 0 && (
+        <Txt look="detail">No medicine in this history matches.</Txt>
+      )}
+    </Column>
+  );
+}
+
+/** Every choice applies at once. The button only closes the sheet. */
+export function FilterSheet({
+  view,
+  open,
+  onClose,
+}: {
+  view: HistoryView;
+  open: boolean;
+  onClose: () => void;
+}): ReactElement {
+  const { active } = useHousehold();
+  return (
+    <Sheet
+      title="Filters"
+      open={open}
+      onClose={onClose}
+      footer={
+        <ActionButton
+          label={`Show ${countOf(view.shown.length, 'fill')}`}
+          onPress={onClose}
+        />
+      }
+    >
+      <Column gap="s">
+        <Txt look="strong">Member</Txt>
+        <PersonChoice
+          everyone={EVERYONE}
+          value={view.filters.member ?? active.id}
+          onChange={(member) =>
+            view.change({ member: member === active.id ? null : member })
+          }
+        />
+      </Column>
+      <RangeChoice view={view} />
+      <MedicineChoice view={view} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,146 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import {
+  changesSince,
+  LIST_LIMITS_NOTE,
+  RECENT_MONTHS,
+  recentlyEnded,
+  type ListedMedicine,
+} from '@/domain/medicines/medicine-list';
+import { describeSupply } from '@/domain/medicines/story';
+import { formatDate, type CalendarDate } from '@/domain/shared/calendar';
+import { dotted, fullName } from '@/domain/shared/wording';
+import { medicineListHtml } from '@/domain/statements/medicine-list-html';
+import { ActionButton, Column, Notice, Page, Panel, Txt } from '@/ui';
+
+import { storyLink } from '../history/links';
+import { useHousehold } from '../session/session-context';
+import { CallButton } from '../shared/call-button';
+import { DayField } from '../shared/day-field';
+import { Freshness } from '../shared/freshness';
+import { NotLoaded } from '../shared/not-loaded';
+import { PersonChoice } from '../shared/person-choice';
+import { DocumentButtons } from '../statements/document-buttons';
+import { useMedicineList } from './use-medicine-list';
+
+function Medicines({
+  title,
+  medicines,
+  memberId,
+}: {
+  title: string;
+  medicines: readonly ListedMedicine[];
+  memberId: string;
+}): ReactElement {
+  return (
+    <Column gap="s">
+      <Txt look="heading">{title}</Txt>
+      {medicines.length === 0 && <Txt look="detail">None on record.</Txt>}
+      {medicines.map(
+        ({
+          key,
+          name,
+          label,
+          directions,
+          prescriberName,
+          prescriberPhone,
+          story,
+          story: { lastFill },
+        }) => (
+          <Panel key={key}>
+            <Column>
+              <Txt look="strong">{label}</Txt>
+              <Txt>{directions ?? 'Directions unknown'}</Txt>
+              {lastFill && (
+                <Txt look="detail">
+                  Last fill {formatDate(lastFill.fillDate)}
+                </Txt>
+              )}
+              <Txt look="detail">{describeSupply(story)}</Txt>
+              <Txt look="detail">{prescriberName ?? 'Prescriber unknown'}</Txt>
+            </Column>
+            {prescriberPhone && (
+              <CallButton
+                phone={prescriberPhone}
+                who={prescriberName ?? 'the prescriber'}
+              />
+            )}
+            {lastFill && (
+              <ActionButton
+                kind="quiet"
+                label="See all fills"
+                spokenLabel={`See all fills of ${name}`}
+                onPress={() => router.push(storyLink(memberId, lastFill.id))}
+              />
+            )}
+          </Panel>
+        ),
+      )}
+    </Column>
+  );
+}
+
+export function MedicineListPage(): ReactElement {
+  const { profiles, active, today } = useHousehold();
+  const [chosenId, choose] = useState(active.id);
+  const [since, setSince] = useState<CalendarDate | null>(null);
+  const member = profiles.find(({ id }) => id === chosenId) ?? active;
+  const { list, ...state } = useMedicineList(member.id);
+  const changes = list && since ? changesSince(list, since) : null;
+  return (
+    <Page title="Medicine list" onRefresh={state.refresh}>
+      {profiles.length > 1 && (
+        <PersonChoice value={member.id} onChange={choose} />
+      )}
+      <Txt look="strong">
+        {dotted(fullName(member), `Born ${formatDate(member.dob)}`)}
+      </Txt>
+      <Notice text={LIST_LIMITS_NOTE} />
+      {list ? (
+        <>
+          <Medicines
+            title="Current medicines"
+            medicines={list.current}
+            memberId={member.id}
+          />
+          <Medicines
+            title={`Ended in the last ${RECENT_MONTHS} months`}
+            medicines={recentlyEnded(list, today)}
+            memberId={member.id}
+          />
+          <Panel title="What changed">
+            <DayField label="Since" value={since} onChange={setSince} />
+            {!changes?.length && (
+              <Txt look="detail">
+                {changes
+                  ? 'No change on record.'
+                  : 'Enter a date, such as the last visit to the doctor.'}
+              </Txt>
+            )}
+            {changes?.map(({ date, medicine, text }, index) => (
+              <Column key={index}>
+                <Txt look="strong">{dotted(medicine, formatDate(date))}</Txt>
+                <Txt>{text}</Txt>
+              </Column>
+            ))}
+          </Panel>
+          <DocumentButtons
+            what="medicine list"
+            fileName="medicine-list"
+            html={() =>
+              medicineListHtml(member, list, {
+                today,
+                since,
+                updatedAt: state.updatedAt ?? 0,
+              })
+            }
+          />
+          <Freshness state={state} />
+        </>
+      ) : (
+        <NotLoaded what="this medicine list" state={state} />
+      )}
+    </Page>
+  );
+}

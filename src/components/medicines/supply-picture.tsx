@@ -1,0 +1,105 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+
+import type { Story, Stretch } from '@/domain/medicines/story';
+import {
+  daysBetween,
+  yearOf,
+  type CalendarDate,
+} from '@/domain/shared/calendar';
+import { Column, palette, Txt } from '@/ui';
+
+/** Where the part of a stretch that falls in a year lies along that year's track. */
+function placeIn(year: number, { from, to }: Stretch): ViewStyle | null {
+  const start = Math.max(0, daysBetween(`${year}-01-01`, from) / 3.65);
+  const end = Math.min(100, (daysBetween(`${year}-01-01`, to) + 1) / 3.65);
+  return yearOf(from) <= year && year <= yearOf(to)
+    ? { left: `${start}%`, width: `${end - start}%` }
+    : null;
+}
+
+/** A track for each year, January to December. The list below it gives the same facts as text. */
+export function SupplyPicture({
+  story: { chapters },
+  today,
+}: {
+  story: Story;
+  today: CalendarDate;
+}): ReactElement {
+  const first = yearOf(chapters[0]?.fill.fillDate ?? today);
+  const last = Math.max(
+    ...chapters.map(({ fill, supply }) => yearOf(supply?.to ?? fill.fillDate)),
+  );
+  const years = Array.from(
+    { length: last - first + 1 },
+    (_, index) => last - index,
+  );
+  return (
+    <Column gap="s" aria-hidden>
+      {years.map((year) => (
+        <Column key={year}>
+          <Txt look="label">{year}</Txt>
+          <View style={styles.track}>
+            {chapters.flatMap(({ fill, supply, gap, changes }) => {
+              const day =
+                changes.length > 0
+                  ? placeIn(year, { from: fill.fillDate, to: fill.fillDate })
+                  : null;
+              const marks = [
+                [styles.supply, supply && placeIn(year, supply)],
+                [styles.gap, gap && placeIn(year, gap)],
+                [styles.change, day && { left: day.left }],
+              ];
+              return marks.map(
+                ([look, place], index) =>
+                  place && (
+                    <View key={`${fill.id}.${index}`} style={[look, place]} />
+                  ),
+              );
+            })}
+          </View>
+        </Column>
+      ))}
+      <Txt look="detail">
+        Each line runs from January to December. Solid is estimated supply, a
+        dashed outline is no fill on record, and a diamond is a change.
+      </Txt>
+    </Column>
+  );
+}
+
+const band = {
+  position: 'absolute',
+  top: 0,
+  bottom: 0,
+  borderRadius: 4,
+} as const;
+
+const styles = StyleSheet.create({
+  track: { height: 22, borderRadius: 4, backgroundColor: palette.well },
+  supply: {
+    ...band,
+    borderRightWidth: 1,
+    borderColor: palette.card,
+    backgroundColor: palette.green,
+  },
+  gap: {
+    ...band,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: palette.terracotta,
+    backgroundColor: palette.paleTerracotta,
+  },
+  change: {
+    position: 'absolute',
+    zIndex: 1,
+    top: 4,
+    width: 14,
+    height: 14,
+    marginLeft: -7,
+    borderWidth: 2,
+    borderColor: palette.card,
+    backgroundColor: palette.terracotta,
+    transform: [{ rotate: '45deg' }],
+  },
+});

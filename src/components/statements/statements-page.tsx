@@ -1,0 +1,123 @@
+import { useState, type ReactElement } from 'react';
+
+import { yearsOf } from '@/domain/history/filters';
+import { formatAmount, totalsOf } from '@/domain/history/totals';
+import { formatSpan, yearOf } from '@/domain/shared/calendar';
+import { countOf, dotted } from '@/domain/shared/wording';
+import {
+  yearStatement,
+  type Statement,
+  type YearBasis,
+} from '@/domain/statements/statement';
+import { statementCsv } from '@/domain/statements/statement-csv';
+import { statementHtml } from '@/domain/statements/statement-html';
+import { ChipChoice, Page, Panel, Txt } from '@/ui';
+
+import {
+  describeNarrowing,
+  describePeople,
+  EVERYONE,
+  useHistoryView,
+} from '../history/history-filters';
+import { useEntries, type LoadedEntries } from '../history/use-entries';
+import { useHousehold } from '../session/session-context';
+import { Freshness } from '../shared/freshness';
+import { NotLoaded } from '../shared/not-loaded';
+import { PersonChoice } from '../shared/person-choice';
+import { DocumentButtons } from './document-buttons';
+
+const BASES = [
+  { value: 'paid', label: 'Taxes: by paid date' },
+  { value: 'fill', label: 'FSA: by fill date' },
+] as const;
+
+/** A statement is made only from a whole history. */
+function Offer({
+  what,
+  statement,
+  source,
+}: {
+  what: string;
+  statement: Statement;
+  source: LoadedEntries;
+}): ReactElement {
+  if (!source.complete)
+    return <NotLoaded what="the whole history" state={source} />;
+  const totals = totalsOf(statement.entries);
+  if (totals.fills === 0)
+    return <Txt look="detail">No fills to put in this statement.</Txt>;
+  return (
+    <>
+      <Txt look="strong">{`${countOf(totals.fills, 'fill')}, ${formatAmount(totals.member)} paid`}</Txt>
+      <DocumentButtons
+        what={what}
+        fileName={statement.title.toLowerCase().replaceAll(' ', '-')}
+        html={() => statementHtml(statement, source.updatedAt ?? 0)}
+        csv={() => statementCsv(statement)}
+      />
+    </>
+  );
+}
+
+export function StatementsPage(): ReactElement {
+  const { profiles, active, today } = useHousehold();
+  const view = useHistoryView();
+  const [member, setMember] = useState(view.filters.member ?? active.id);
+  const [year, setYear] = useState(yearOf(today) - 1);
+  const [basis, setBasis] = useState<YearBasis>('paid');
+  const people =
+    member === EVERYONE
+      ? profiles
+      : [profiles.find(({ id }) => id === member) ?? active];
+  const history = useEntries(people);
+  const years = [
+    ...new Set([
+      yearOf(today),
+      yearOf(today) - 1,
+      ...yearsOf(history.entries, today),
+    ]),
+  ];
+  const filtered = {
+    title: 'Prescription history',
+    people: view.people,
+    range: formatSpan(view.span),
+    filters: describeNarrowing(view.filters),
+    entries: view.shown,
+    notes: [],
+  };
+  return (
+    <Page title="Statements">
+      <Panel title="A calendar year">
+        <PersonChoice everyone={EVERYONE} value={member} onChange={setMember} />
+        <ChipChoice
+          label="Year"
+          options={years.map((value) => ({ value, label: String(value) }))}
+          value={year}
+          onChange={setYear}
+        />
+        <ChipChoice
+          label="Purpose"
+          options={BASES}
+          value={basis}
+          onChange={setBasis}
+        />
+        <Offer
+          what="year statement"
+          statement={yearStatement(history.entries, people, year, basis)}
+          source={history}
+        />
+      </Panel>
+      <Panel title="History as filtered">
+        <Txt look="detail">
+          {dotted(
+            describePeople(view.people),
+            filtered.range,
+            filtered.filters,
+          )}
+        </Txt>
+        <Offer what="filtered history" statement={filtered} source={view} />
+      </Panel>
+      <Freshness state={history} />
+    </Page>
+  );
+}
