@@ -1,0 +1,107 @@
+import { readFileSync } from 'node:fs';
+
+import { website } from '@test/browser/drive-browser';
+
+const { backend, open } = website();
+
+async function openHistory(username, options) {
+  const app = await open('/', options);
+  await app.signIn(username);
+  await app.openTab('History');
+  return app;
+}
+
+async function filterBy(app, ...choices) {
+  await app.press('Filters');
+  for (const choice of choices) await app.press(choice, 'radio');
+  await app.press(/^Show \d+ fill/);
+}
+
+test('field case 7: every history screen is accessible and holds at 200% text', async () => {
+  const app = await openHistory('dana');
+  await app.see(/fills · .* paid/);
+  await app.checkScreen('history');
+  await app.press('Filters');
+  await app.checkScreen('history-filters');
+  await app.press('Close');
+  await app.press('Spending');
+  await app.checkScreen('spending');
+  await app.press('Back');
+  await app.press(/^Lisinopril/);
+  await app.checkScreen('fill');
+  await app.press(/This medicine's story/);
+  await app.see(/No fill on record for \d+ days/);
+  await app.checkScreen('story');
+  await app.page.goto('/medicines');
+  await app.see('Current medicines');
+  await app.checkScreen('medicine-list');
+  await app.page.goto('/statements');
+  await app.see(/fills, .* paid/);
+  await app.checkScreen('statements');
+});
+
+test('field case 4: filters and scroll position hold across a fill, and all of it reloads offline', async () => {
+  const app = await openHistory('dana');
+  await filterBy(app, 'Ruth', 'All time');
+  const summary = await app.page.getByText(/fills · .* paid/).textContent();
+  await app.page.mouse.move(200, 600);
+  await app.page.mouse.wheel(0, 1500);
+  await app.page.waitForTimeout(800);
+  const rowAtMiddle = () =>
+    app.page.evaluate(() =>
+      [400, 425, 450]
+        .map(
+          (y) =>
+            document.elementFromPoint(100, y).closest('button')?.textContent,
+        )
+        .join(),
+    );
+  const before = await rowAtMiddle();
+  expect(before).toContain('Ruth');
+  await app.page
+    .getByRole('button', { name: before.split(/\$/)[0].replace(/^,+/, '') })
+    .first()
+    .dispatchEvent('click');
+  await app.see('Who paid');
+  await app.press('Back');
+  await app.notSee('Who paid');
+  expect(await rowAtMiddle()).toBe(before);
+  await app.see(summary);
+
+  await app.goOffline();
+  await app.page.reload();
+  await filterBy(app, 'Ruth', 'All time');
+  await app.see(summary);
+  await app.see(/Offline. Last updated/);
+  await app.snap('history-offline');
+});
+
+test.each(['Pacific/Honolulu', 'Pacific/Guam'])(
+  'field case 1: January 1 stays January 1 in %s',
+  async (timezoneId) => {
+    await backend.import('fills', [
+      {
+        claim_id: 'A',
+        member_id: 'DEMO2001',
+        fill_date: '2026-01-01',
+        drug_name: 'Zolmitriptan',
+        member_cost: '5',
+      },
+    ]);
+    const app = await openHistory('noel', { timezoneId });
+    await filterBy(app, '2026');
+    await app.see('January 2026');
+    await app.press(/Zolmitriptan.*Jan 1, 2026/);
+    await app.see('Filled Jan 1, 2026 for Noel Newcomer');
+    await app.press('Back');
+    await app.press('Statements');
+    await app.press('2026', 'radio');
+    const [download] = await Promise.all([
+      app.page.waitForEvent('download'),
+      app.press('Spreadsheet (CSV), year statement'),
+    ]);
+    expect(readFileSync(await download.path(), 'utf8')).toContain(
+      '"Noel Newcomer","2026-01-01"',
+    );
+  },
+);
