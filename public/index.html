@@ -17,7 +17,7 @@
       #root {
         display: flex;
       }
-      :focus-visible {
+      :focus-visible:not(input) {
         outline: 3px solid #285144;
         outline-offset: -1px;
       }
