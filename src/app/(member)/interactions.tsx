@@ -1,0 +1,1 @@
+export { InteractionsPage as default } from '@/components/interactions/interactions-page';

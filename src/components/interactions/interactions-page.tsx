@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+
+import {
+  checkInteractions,
+  MOST_DRUGS_CHECKED,
+} from '@/domain/interactions/contracts';
+import { Notice, OptionRow, Page, Panel, Txt } from '@/ui';
+
+import { DrugSearch } from '../drug-costs/drug-search';
+import { ProfileSwitcher } from '../home/profile-switcher';
+import { useMedicineList } from '../medicines/use-medicine-list';
+import { useHousehold } from '../session/session-context';
+import { ConnectionNotice } from '../shared/connection-notice';
+import { LookUp } from '../shared/look-up';
+import { NotLoaded } from '../shared/not-loaded';
+import { useConnected } from '../shared/use-connected';
+import { Findings } from './findings';
+import { useChoices } from './use-choices';
+
+function Checker({ profileId }: { profileId: string }): ReactElement {
+  const { list, ...loading } = useMedicineList(profileId);
+  const { choices, toggle, add, request } = useChoices(list?.current ?? []);
+  const connected = useConnected();
+  const count = request.drugIds.length + request.medicines.length;
+  return (
+    <>
+      <Panel title="Medicines to check">
+        {!list && <NotLoaded what="current medicines" state={loading} />}
+        {list?.current.length === 0 && (
+          <Txt look="detail">No current medicines are on record.</Txt>
+        )}
+        {choices.map(({ key, name, detail, checked }) => (
+          <OptionRow
+            key={key}
+            kind="checkbox"
+            label={name}
+            detail={detail}
+            checked={checked}
+            disabled={!connected}
+            onPress={() => toggle(key)}
+          />
+        ))}
+      </Panel>
+      {connected && <DrugSearch label="Add a medicine" onPick={add} />}
+      {connected && count < 2 && (
+        <Notice text="Choose at least two medicines. Add any that you buy without a prescription, too." />
+      )}
+      {count > MOST_DRUGS_CHECKED && (
+        <Notice
+          tone="caution"
+          text={`We can check ${MOST_DRUGS_CHECKED} medicines at a time. Clear some of the boxes.`}
+        />
+      )}
+      {count >= 2 && count <= MOST_DRUGS_CHECKED && (
+        <LookUp
+          what="interactions"
+          contract={checkInteractions}
+          request={{ body: request }}
+        >
+          {(report) => <Findings report={report} />}
+        </LookUp>
+      )}
+    </>
+  );
+}
+
+export function InteractionsPage(): ReactElement {
+  const { active } = useHousehold();
+  return (
+    <Page title="Check interactions">
+      <ProfileSwitcher />
+      <ConnectionNotice what="Checking interactions" />
+      <Notice
+        icon="chatbubbles-outline"
+        title="Talk to your pharmacist"
+        text="Ask before you start, stop or change a medicine. This check reads drug labels, and it can miss interactions."
+      />
+      {/* The key keeps one person's added medicines out of another's check. */}
+      <Checker key={active.id} profileId={active.id} />
+    </Page>
+  );
+}
