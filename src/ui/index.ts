@@ -26,3 +26,4 @@ export * from './txt';
 export * from './use-bundled-fonts';
 export * from './use-pull-to-refresh';
 export * from './day-picker';
+export * from './use-covered-look';

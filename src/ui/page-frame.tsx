@@ -1,12 +1,13 @@
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './icon-button';
 import { Row } from './layout';
 import { column, palette, space, TOUCH_SIZE } from './theme';
 import { Txt } from './txt';
+import { useCoveredLook } from './use-covered-look';
 
 export interface PageFrameProps {
   title: string;
@@ -31,8 +32,7 @@ export function PageFrame({
   children,
 }: PageFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
-  // A browser keeps the other tabs' pages behind this one, where the Tab key would still reach them.
-  const hidden = !useIsFocused() && Platform.OS === 'web';
+  const covered = useCoveredLook();
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -44,7 +44,7 @@ export function PageFrame({
           paddingLeft: insets.left,
           paddingRight: insets.right,
         },
-        hidden && styles.hidden,
+        covered,
       ]}
     >
       <Row gap="xs" style={[styles.bar, root && styles.rootBar]}>
@@ -69,8 +69,6 @@ export function PageFrame({
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: palette.page },
-  // Unlike `display: none`, this keeps the scroll position. React Native's types do not know it.
-  hidden: { visibility: 'hidden' } as object,
   bar: {
     ...column,
     minHeight: TOUCH_SIZE + space.m,

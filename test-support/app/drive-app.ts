@@ -79,7 +79,7 @@ export const see = (text) =>
   );
 
 export const notSee = (text) =>
-  waitFor(() => expect(screen.queryAllByText(text)).toHaveLength(0));
+  waitFor(() => expect(screen.queryAllByText(text).map(textOf)).toEqual([]));
 
 /** Signs in from Welcome or Sign In, and waits for Home. */
 export async function signIn(username, password = 'demo1234') {

@@ -11,6 +11,7 @@ import {
   space,
   TOUCH_SIZE,
   Txt,
+  useCoveredLook,
   type IconName,
 } from '@/ui';
 
@@ -33,11 +34,12 @@ export function TabBar({
   navigation,
   insets,
 }: BottomTabBarProps): ReactElement {
+  const covered = useCoveredLook();
   const current = state.routes[state.index]?.name;
   return (
     <View
       role="navigation"
-      style={[styles.bar, { paddingBottom: insets.bottom }]}
+      style={[styles.bar, { paddingBottom: insets.bottom }, covered]}
     >
       <View role="tablist" style={styles.tabs}>
         {Object.entries(TABS).map(([name, { label, icon, currentIcon }]) => {

@@ -42,8 +42,8 @@ function medicineTable(medicines: readonly ListedMedicine[]): Html {
   return html`<table style="table-layout: fixed">
     <thead>
       <tr>
-        <th style="width: 25%">Medicine</th>
-        <th style="width: 27%">Directions</th>
+        <th style="width: 22%">Medicine</th>
+        <th style="width: 26%">Directions</th>
         <th>Last fill</th>
         <th>Estimated supply until</th>
         <th style="width: 20%">Prescriber</th>

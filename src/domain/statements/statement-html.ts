@@ -29,14 +29,16 @@ function fillRow({ fill, person }: Entry, named: boolean): Html {
     fill.rxNumber && `Rx ${fill.rxNumber}`,
     fill.quantity !== null && `Qty ${fill.quantity}`,
     describeDaySupply(fill),
-    fill.drugName && fill.ndc && `NDC ${formatNdc(fill.ndc)}`,
   );
+  const ndc = fill.drugName && fill.ndc && `NDC ${formatNdc(fill.ndc)}`;
   return html`<tr class="fill">
     <td class="date">
       ${formatDate(fill.fillDate)}${fill.paidDate && html`<small>Paid ${formatDate(fill.paidDate)}</small>`}
     </td>
     ${named && html`<td>${fullName(person)}</td>`}
-    <td><b>${labelOf(fill)}</b><small>${details}</small></td>
+    <td>
+      <b>${labelOf(fill)}</b><small>${details}</small><small>${ndc}</small>
+    </td>
     <td>
       ${fill.pharmacyName ?? 'Unknown pharmacy'}<small
         >${fill.prescriberName}</small

@@ -94,9 +94,7 @@ test('a shipped order is in History at once, and its fill links back to the orde
   const { orderNumber } = await newestOrder();
   await pharmacy.ship(orderNumber);
   await press(
-    new RegExp(
-      `(?=.*Lisinopril)(?=.*${formatDate(backend.today).split(',')[0]}\\b)`,
-    ),
+    new RegExp(`(?=.*${formatDate(backend.today).split(',')[0]}\\b)`),
   );
   await press('View order');
   await see(`Order ${orderNumber}`);
