@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 
 import { version } from '../../package.json';
+import { addBackupCommands } from '../backup/commands';
 import { describeDemo, openDemo } from '../demo/open-demo';
 import type { WithServices } from '../feature';
 import { FEATURES } from '../features';
@@ -52,6 +53,7 @@ program
   });
 
 addImportCommand(program, withServices);
+addBackupCommands(program, withServices);
 for (const feature of FEATURES) feature.commands?.(program, withServices);
 
 program.parseAsync().catch((error: unknown) => {
