@@ -31,6 +31,8 @@ jest.mock('expo-font', () => ({
   loadAsync: async () => undefined,
 }));
 
+jest.mock('@react-native-community/datetimepicker', () => () => null);
+
 // The sheet's gestures are native. The modal around it opens and closes it.
 jest.mock('@gorhom/bottom-sheet', () => {
   const { ScrollView, TextInput } = require('react-native');
