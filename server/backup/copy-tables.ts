@@ -26,14 +26,22 @@ const LEFT_OUT: readonly Table[] = [
   'migrations',
 ];
 
-/** The tables that a backup holds, in the order of their creation, which puts each after those it refers to. */
+/** The tables that a backup holds, each after those that it refers to. */
 export async function tablesOf(backup: Db): Promise<Table[]> {
-  const { rows } = await sql<{ name: Table }>`
-    select name from sqlite_schema where type = 'table' and name not like 'sqlite%' order by rowid
+  const { rows } = await sql<{ name: Table; parent: Table | null }>`
+    select t.name, k."table" as parent
+    from sqlite_schema t left join pragma_foreign_key_list(t.name) k on k."table" <> t.name
+    where t.type = 'table' and t.name not like 'sqlite%'
   `.execute(backup);
-  return rows
-    .map(({ name }) => name)
-    .filter((name) => !LEFT_OUT.includes(name));
+  const withParents = (table: Table): Table[] => [
+    ...rows.flatMap(({ name, parent }) =>
+      name === table && parent ? withParents(parent) : [],
+    ),
+    table,
+  ];
+  return [...new Set(rows.flatMap(({ name }) => withParents(name)))].filter(
+    (name) => !LEFT_OUT.includes(name),
+  );
 }
 
 /** Reads a table without holding it in memory. `trx` must be a transaction. */

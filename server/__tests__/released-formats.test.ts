@@ -1,0 +1,66 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import Sqlite from 'better-sqlite3';
+
+import { tempFolder } from '@test/server/files';
+import { openBackend } from '@test/server/open-backend';
+
+import { restore } from '../backup/restore';
+import { openCardNumber } from '../wallet/card-cipher';
+
+function databaseFrom(fixture) {
+  const file = join(tempFolder(), 'released.db');
+  const sqlite = new Sqlite(file);
+  // A dump lists tables by name, not in the order of their references.
+  sqlite.pragma('foreign_keys = off');
+  sqlite.exec(readFileSync(join('server/__tests__/fixtures', fixture), 'utf8'));
+  sqlite.close();
+  return file;
+}
+
+const WAYS_IN = {
+  'opened in place': (file) =>
+    openBackend({ seed: false, settings: { DATABASE_URL: file } }),
+  async 'restored as a backup'(file) {
+    const backend = await openBackend({ seed: false });
+    await restore(backend.db, file);
+    return backend;
+  },
+};
+
+test.each(Object.keys(WAYS_IN))(
+  'format 7, %s, keeps its password, history, orders and card',
+  async (way) => {
+    const { db, services, signIn } = await WAYS_IN[way](
+      databaseFrom('format-7.sql'),
+    );
+    const dana = await signIn('dana');
+
+    const { fills } = (
+      await dana.get('/fills?from=2022-01-01&to=2026-12-31&limit=100')
+    ).body;
+    expect(fills).toHaveLength(72);
+    expect(fills[0]).toMatchObject({
+      fillDate: '2026-12-13',
+      drugName: 'Atorvastatin',
+      rxNumber: '2345678',
+      quantity: 90,
+      memberCostCents: 2000,
+    });
+    expect((await dana.get('/orders')).body.orders).toMatchObject([
+      { orderNumber: '6205099311', status: 'shipped' },
+      { orderNumber: '5657656472', status: 'delivered' },
+    ]);
+    const { cards } = (await dana.get('/wallet')).body;
+    expect(cards).toMatchObject([{ brand: 'Visa', last4: '4242' }]);
+    const card = await db
+      .selectFrom('paymentMethods')
+      .selectAll()
+      .where('id', '=', cards[0].id)
+      .executeTakeFirst();
+    expect(openCardNumber(services.settings.CARD_KEY, card)).toBe(
+      '4242424242424242',
+    );
+  },
+);
