@@ -8,7 +8,8 @@ import { fhirClaims } from '../imports/fhir-claims';
 import { RecordError, type Importer } from '../imports/importer';
 import { readTable, type TableFormat } from '../imports/table';
 import { findOwners, type ClaimOwner } from './claim-owners';
-import { recordFills, supersede, type FillFacts } from './record-fills';
+import { supersede, type FillFacts } from './corrections';
+import { recordFills } from './record-fills';
 
 export type FillRecord = FillFacts & ClaimOwner;
 

@@ -8,6 +8,7 @@ import type { Actor } from '../accounts/guard';
 import { isPostgres, type Db } from '../database/engine';
 import { precompile } from '../database/precompile';
 import { fieldProblem, notFound } from '../http/problem';
+import { COVERED } from './tables';
 
 /** Sorts after every id, so that the first page starts with the last day's fills. */
 const AFTER_EVERY_ID = '~';
@@ -28,6 +29,7 @@ const selectPage = precompile(
       .select('document')
       .where('memberId', '=', args.memberId)
       .where('fillDate', '>=', args.from)
+      .where('version', '<>', sql.lit(COVERED))
       .where((eb) =>
         eb(
           eb.refTuple('fillDate', 'id'),
@@ -139,6 +141,7 @@ export async function renderFill(
     .select('document')
     .where('memberId', '=', ownerId)
     .where('id', '=', id)
+    .where('version', '<>', COVERED)
     .executeTakeFirst();
   if (!row) throw notFound('fill');
   return row.document;

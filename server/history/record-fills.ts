@@ -2,57 +2,16 @@ import { randomUUID } from 'node:crypto';
 
 import { sql } from 'kysely';
 
-import { FILL_FIELDS, type Fill } from '@/domain/history/contracts';
+import type { Fill } from '@/domain/history/contracts';
 
 import { isPostgres, type Db } from '../database/engine';
 import { upsertRows, type WriteCounts } from '../database/upsert';
-import { catalogEntries, type DrugRow } from '../drugs/catalog';
-import type { FillRow, HistoryTables } from './tables';
-
-/** What a source says of a fill. Whatever it leaves out is unknown. */
-export type FillFacts = Pick<Fill, 'claimId' | 'fillDate' | 'status'> &
-  Partial<Omit<Fill, 'id'>>;
+import { catalogEntries } from '../drugs/catalog';
+import { completed, corrected, type FillFacts } from './corrections';
+import { coverShipments, type Entry } from './cover-shipments';
+import { COVERED, type FillRow, type HistoryTables } from './tables';
 
 export type OwnedFill = FillFacts & { memberId: string };
-
-/** A reversal often carries little more than the claim ID, so it keeps what the claim said before. */
-export function supersede<Facts extends FillFacts>(
-  earlier: FillFacts,
-  later: Facts,
-): Facts {
-  if (later.status !== 'reversed') return later;
-  return {
-    ...later,
-    ...earlier,
-    ...Object.fromEntries(
-      Object.entries(later).filter(
-        ([, value]) => value !== null && value !== undefined,
-      ),
-    ),
-  };
-}
-
-/** No claims file knows which order made a fill, so a correction keeps that link. */
-const corrected = (earlier: Fill, later: FillFacts): FillFacts => ({
-  ...supersede(earlier, later),
-  prescriptionId: later.prescriptionId ?? earlier.prescriptionId,
-  orderId: later.orderId ?? earlier.orderId,
-});
-
-function render(id: string, facts: FillFacts, drug: DrugRow | undefined): Fill {
-  const fromCatalog: Partial<Fill> = {
-    id,
-    drugName: drug?.name,
-    genericName: drug?.genericName,
-    strength: drug?.strength,
-    form: drug?.form,
-  };
-  const known: Partial<Fill> = { ...facts, id };
-  const fill: Record<string, unknown> = {};
-  for (const field of FILL_FIELDS)
-    fill[field] = known[field] ?? fromCatalog[field] ?? null;
-  return fill as Fill;
-}
 
 /** Locks the members in one order, so that two writers cannot deadlock, and reads their change counters. */
 async function lockCounters(
@@ -81,6 +40,82 @@ async function saveCounters(
   );
 }
 
+/** Each fill as it reads once laid over its stored claim and the catalog, by claim ID. */
+async function entriesFor(
+  trx: Db,
+  fills: readonly OwnedFill[],
+  stored: Map<string, FillRow>,
+): Promise<Map<string, Entry>> {
+  const drugs = await catalogEntries(
+    trx,
+    fills.flatMap((fill) => fill.ndc ?? []),
+  );
+  return new Map(
+    fills.map((facts) => {
+      const { claimId, memberId } = facts;
+      const before = stored.get(claimId);
+      const earlier =
+        before?.memberId === memberId
+          ? (JSON.parse(before.document) as Fill)
+          : undefined;
+      const drug = drugs.get(facts.ndc ?? '');
+      const fill = completed(
+        earlier?.id ?? randomUUID(),
+        earlier ? corrected(earlier, facts) : facts,
+        drug,
+      );
+      const uncatalogedNdc = drug?.genericName ? null : fill.ndc;
+      return [claimId, { memberId, fill, uncatalogedNdc, covered: false }];
+    }),
+  );
+}
+
+/** Writes the entries that differ from what is stored, each under its member's next version. Returns their claim IDs. */
+async function saveChanges(
+  trx: Db,
+  entries: Map<string, Entry>,
+  stored: Map<string, FillRow>,
+  counters: Map<string, number>,
+): Promise<Set<string>> {
+  const raised = new Map<string, number>();
+  const nextVersion = (memberId: string): number => {
+    const version = (raised.get(memberId) ?? counters.get(memberId) ?? 0) + 1;
+    raised.set(memberId, version);
+    return version;
+  };
+
+  const rows: FillRow[] = [];
+  const removals: HistoryTables['fillRemovals'][] = [];
+  for (const { memberId, fill, uncatalogedNdc, covered } of entries.values()) {
+    const { claimId, id, fillDate } = fill;
+    const before = stored.get(claimId);
+    const wasCovered = before?.version === COVERED;
+    const document = JSON.stringify(fill);
+    if (before?.document === document && wasCovered === covered) continue;
+    if (before && !wasCovered && (covered || before.id !== id))
+      removals.push({
+        memberId: before.memberId,
+        version: nextVersion(before.memberId),
+        fillId: before.id,
+      });
+    rows.push({
+      claimId,
+      id,
+      memberId,
+      fillDate,
+      version: covered ? COVERED : nextVersion(memberId),
+      uncatalogedNdc,
+      document,
+    });
+  }
+
+  await upsertRows(trx, 'fills', ['claimId'], rows);
+  if (removals.length > 0)
+    await trx.insertInto('fillRemovals').values(removals).execute();
+  if (raised.size > 0) await saveCounters(trx, [...raised]);
+  return new Set(rows.map((row) => row.claimId));
+}
+
 /**
  * The only way to write fills. A fill with a known claim ID replaces that claim. Every change raises its member's
  * counter in this transaction, which is how devices learn of it. Takes up to 1,000 fills with distinct claim IDs.
@@ -95,74 +130,28 @@ export async function recordFills(
     trx,
     fills.map((fill) => fill.memberId),
   );
-  const stored = await trx
+  const rows = await trx
     .selectFrom('fills')
-    .select(['claimId', 'id', 'memberId', 'document'])
+    .selectAll()
     .where(
       'claimId',
       'in',
       fills.map((fill) => fill.claimId),
     )
     .execute();
-  const formerOwners = stored
+  const formerOwners = rows
     .map((row) => row.memberId)
     .filter((id) => !counters.has(id));
   if (formerOwners.length > 0)
     for (const [id, version] of await lockCounters(trx, formerOwners))
       counters.set(id, version);
-  const storedByClaim = new Map(stored.map((row) => [row.claimId, row]));
-  const drugs = await catalogEntries(
-    trx,
-    fills.flatMap((fill) => fill.ndc ?? []),
-  );
 
-  const raised = new Map<string, number>();
-  const nextVersion = (memberId: string): number => {
-    const version = (raised.get(memberId) ?? counters.get(memberId) ?? 0) + 1;
-    raised.set(memberId, version);
-    return version;
-  };
-
-  const rows: FillRow[] = [];
-  const removals: HistoryTables['fillRemovals'][] = [];
-  for (const { memberId, ...facts } of fills) {
-    const before = storedByClaim.get(facts.claimId);
-    const kept = before?.memberId === memberId ? before : undefined;
-    const earlier = kept && (JSON.parse(kept.document) as Fill);
-    const drug = drugs.get(facts.ndc ?? '');
-    const fill = render(
-      earlier?.id ?? randomUUID(),
-      earlier ? corrected(earlier, facts) : facts,
-      drug,
-    );
-    const document = JSON.stringify(fill);
-    if (kept?.document === document) {
-      counts.unchanged += 1;
-      continue;
-    }
-    counts[before ? 'updated' : 'added'] += 1;
-    if (before && !kept)
-      removals.push({
-        memberId: before.memberId,
-        version: nextVersion(before.memberId),
-        fillId: before.id,
-      });
-    const { claimId, id, fillDate } = fill;
-    rows.push({
-      claimId,
-      id,
-      memberId,
-      fillDate,
-      version: nextVersion(memberId),
-      uncatalogedNdc: drug?.genericName ? null : fill.ndc,
-      document,
-    });
-  }
-  if (rows.length === 0) return counts;
-
-  await upsertRows(trx, 'fills', ['claimId'], rows);
-  if (removals.length > 0)
-    await trx.insertInto('fillRemovals').values(removals).execute();
-  await saveCounters(trx, [...raised]);
+  const stored = new Map(rows.map((row) => [row.claimId, row]));
+  const entries = await entriesFor(trx, fills, stored);
+  await coverShipments(trx, entries, stored);
+  const written = await saveChanges(trx, entries, stored, counters);
+  for (const { claimId } of fills)
+    if (!written.has(claimId)) counts.unchanged += 1;
+    else counts[stored.has(claimId) ? 'updated' : 'added'] += 1;
   return counts;
 }

@@ -1,11 +1,14 @@
 import type { CalendarDate } from '@/domain/shared/calendar';
 
+/** The version of a shipment's fill while the plan's claim for it is shown instead. No read or sync returns it. */
+export const COVERED = 0;
+
 export interface FillRow {
   claimId: string;
   id: string;
   memberId: string;
   fillDate: CalendarDate;
-  /** The member's `fillVersion` when this row last changed. No two of a member's changes share one. */
+  /** The member's `fillVersion` when this row last changed, or `COVERED`. No two of a member's changes share one. */
   version: number;
   /** The NDC, while the drug catalog has no generic name for it. */
   uncatalogedNdc: string | null;

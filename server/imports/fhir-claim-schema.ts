@@ -20,6 +20,7 @@ const reference = z
 /** The parts of an ExplanationOfBenefit that a fill is made from. */
 export const claimSchema = z.object({
   id: optionalText,
+  meta: z.object({ profile: listOf(z.string()) }).optional(),
   identifier: listOf(identifier),
   status: z.enum(['active', 'cancelled', 'draft', 'entered-in-error']),
   type: concept,

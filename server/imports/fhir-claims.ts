@@ -25,6 +25,10 @@ const claimIdOf = (claim: Claim): string | undefined =>
   claim.id ??
   claim.identifier[0]?.value;
 
+/** CARIN's Basis profile is the same claim with its money left out. */
+const isNonFinancial = ({ meta }: Claim): boolean =>
+  meta?.profile.some((url) => /-Pharmacy-Basis(\||$)/.test(url)) ?? false;
+
 function patientOf({
   patient,
 }: Claim): Pick<FillRecord, 'memberNumber' | 'fhirId'> {
@@ -133,6 +137,7 @@ function fillOf(claim: Claim, item: ClaimItem, index: number): FillRecord {
       cell.date('past'),
     ),
     status,
+    withholdsAmounts: isNonFinancial(claim),
     ...drugOf(item),
     rxNumber: optional(
       'Rx number',

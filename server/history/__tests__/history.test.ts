@@ -1,3 +1,4 @@
+import { deviceFor } from '@test/server/history-device';
 import { claim, openWithRoster } from '@test/server/roster';
 
 import { dateInZone, shiftDays, shiftMonths } from '@/domain/shared/calendar';
@@ -16,23 +17,6 @@ async function allPages(client, query) {
     cursor = body.nextCursor;
   }
   return fills;
-}
-
-/** Keeps a copy of a member's history as a device does. */
-function deviceFor(client) {
-  const fills = new Map();
-  let since = '';
-  return {
-    fills,
-    async sync() {
-      const { body } = await client.get(`/fills/changes?since=${since}`);
-      if (body.reset) fills.clear();
-      for (const id of body.removedIds) fills.delete(id);
-      for (const fill of body.fills) fills.set(fill.id, fill);
-      since = body.marker;
-      return body.more ? this.sync() : body;
-    },
-  };
 }
 
 test('field case 5: fills on one day keep one order across a year end and every page boundary', async () => {

@@ -101,7 +101,24 @@ test('a claim finds its member by the Patient id, as a bundle, a resource or NDJ
     });
 });
 
-test('a claim cancelled in a later file reaches the device as reversed', async () => {
+test("a claim's view without money is the same fill, and erases no amount", async () => {
+  const backend = await openWithPatient();
+  const identifier = [{ type: coded('uc'), value: 'U1' }];
+  const full = eob('full', { identifier });
+  const basis = eob('basis', {
+    identifier,
+    meta: { profile: ['C4BB-ExplanationOfBenefit-Pharmacy-Basis|2.1.0'] },
+    item: [item({ adjudication: [] })],
+  });
+  for (const file of [bundle(full, basis), bundle(basis)]) {
+    await backend.import('fills', file);
+    expect(await backend.fills()).toMatchObject([
+      { claimId: 'U1', memberCostCents: 750, planPaidCents: 2000 },
+    ]);
+  }
+});
+
+test('a claim canceled in a later file reaches the device as reversed', async () => {
   const backend = await openWithPatient();
   await backend.import('fills', bundle(eob('e1')));
   const pat = await backend.register('CARD7');
