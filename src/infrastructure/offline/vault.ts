@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { secretStore } from '../device/secret-store';
 import { cipherFor, newKeyHex, type Cipher } from './cipher';
 
-/** Raise this when a stored layout changes. Entries of another version are deleted and loaded again. */
+/** `open` deletes entries of any other version, so a release that raises this must migrate them first. */
 const FORMAT_VERSION = 1;
 
 const ROOT = 'mailrx.cache/';
