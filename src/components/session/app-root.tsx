@@ -2,8 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { usePathname } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { AppState, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { AppState, StyleSheet, View } from 'react-native';
 
 import {
   createQueryClient,
@@ -59,7 +58,7 @@ export function AppRoot({ children }: { children: ReactNode }): ReactElement {
   useEffect(dismissSnack, [phase]);
   useEffect(() => documents.removeTemporaryFiles(), [phase]);
   return (
-    <GestureHandlerRootView style={styles.root} onTouchStart={noteActivity}>
+    <View style={styles.root} onTouchStart={noteActivity}>
       <StatusBar style="dark" />
       {fontsReady && phase !== 'starting' && (
         <QueryClientProvider client={guestQueries}>
@@ -68,7 +67,7 @@ export function AppRoot({ children }: { children: ReactNode }): ReactElement {
       )}
       <NavigationActivity />
       <Snackbar />
-    </GestureHandlerRootView>
+    </View>
   );
 }
 
