@@ -14,6 +14,7 @@ function webIsStale(): boolean {
   const inputs = [
     ...['src', 'assets', 'public'].flatMap(filesUnder),
     'app.config.ts',
+    'metro.config.js',
     'package-lock.json',
   ];
   return inputs.some(
