@@ -17,5 +17,13 @@ export function Icon({
   size = 22,
   color = palette.green,
 }: IconProps): ReactElement {
-  return <Ionicons name={name} size={size} color={color} aria-hidden />;
+  return (
+    <Ionicons
+      name={name}
+      size={size}
+      color={color}
+      aria-hidden
+      style={{ width: size }}
+    />
+  );
 }

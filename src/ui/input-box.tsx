@@ -1,4 +1,5 @@
 import {
+  createContext,
   useContext,
   useState,
   type ReactElement,
@@ -7,9 +8,10 @@ import {
 } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { InSheet } from './sheet';
-import { SheetInput } from './sheet-input';
 import { corner, palette, space, textLooks, tones, TOUCH_SIZE } from './theme';
+
+/** The input to use. A sheet has its own. */
+export const InputKind = createContext({ Input: TextInput });
 
 export interface InputBoxProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -28,9 +30,7 @@ export function InputBox({
   ...props
 }: InputBoxProps): ReactElement {
   const [focused, setFocused] = useState(false);
-  const Input = useContext(InSheet)
-    ? (SheetInput as unknown as typeof TextInput)
-    : TextInput;
+  const { Input } = useContext(InputKind);
   return (
     <View
       style={[styles.box, focused && styles.focused, invalid && styles.invalid]}

@@ -17,10 +17,7 @@ export function Column({
   ...props
 }: LayoutProps): ReactElement {
   return (
-    <View
-      {...props}
-      style={[gap && { gap: space[gap] }, grow && styles.grow, style]}
-    />
+    <View {...props} style={[gap && gaps[gap], grow && styles.grow, style]} />
   );
 }
 
@@ -48,6 +45,11 @@ export function Row({
   );
 }
 
+const gaps = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(space).map(([name, gap]) => [name, { gap }]),
+  ),
+);
 const styles = StyleSheet.create({
   grow: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center' },

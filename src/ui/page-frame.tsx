@@ -8,6 +8,7 @@ import { Row } from './layout';
 import { column, palette, space, TOUCH_SIZE } from './theme';
 import { Txt } from './txt';
 import { useCoveredLook } from './use-covered-look';
+import { useKeptFocus } from './use-kept-focus';
 
 export interface PageFrameProps {
   title: string;
@@ -15,6 +16,8 @@ export interface PageFrameProps {
   root?: boolean;
   /** Icon buttons beside the title. */
   actions?: ReactNode;
+  /** Stays in view below the content. For one main button. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -29,6 +32,7 @@ export function PageFrame({
   title,
   root,
   actions,
+  footer,
   children,
 }: PageFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -37,6 +41,7 @@ export function PageFrame({
     <KeyboardAvoidingView
       behavior="padding"
       role="main"
+      {...useKeptFocus()}
       style={[
         styles.page,
         {
@@ -52,17 +57,21 @@ export function PageFrame({
           <IconButton icon="arrow-back" label="Back" onPress={goBack} />
         )}
         <View style={styles.title}>
-          <Txt
-            look="title"
-            maxFontSizeMultiplier={1.4}
-            style={!root && styles.smallTitle}
-          >
-            {title}
-          </Txt>
+          <Txt look={root ? 'title' : 'pageTitle'}>{title}</Txt>
         </View>
         {actions}
       </Row>
       {children}
+      {footer ? (
+        <View
+          style={[
+            styles.footer,
+            { paddingBottom: space.m + (root ? 0 : insets.bottom) },
+          ]}
+        >
+          <View style={styles.footerContent}>{footer}</View>
+        </View>
+      ) : null}
     </KeyboardAvoidingView>
   );
 }
@@ -76,5 +85,11 @@ const styles = StyleSheet.create({
   },
   rootBar: { paddingLeft: space.l },
   title: { flex: 1 },
-  smallTitle: { fontSize: 22, lineHeight: 28 },
+  footer: {
+    paddingTop: space.m,
+    borderTopWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.card,
+  },
+  footerContent: { ...column, gap: space.s, paddingHorizontal: space.l },
 });

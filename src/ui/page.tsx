@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PageFrame, type PageFrameProps } from './page-frame';
@@ -7,15 +7,12 @@ import { column, palette, space } from './theme';
 import { usePullToRefresh } from './use-pull-to-refresh';
 
 interface PageProps extends PageFrameProps {
-  /** Stays in view below the content. For one main button. */
-  footer?: ReactNode;
   /** Turns on pull to refresh. */
   onRefresh?: () => Promise<unknown>;
 }
 
 /** A scrolling page. Its children are spaced evenly. */
 export function Page({
-  footer,
   onRefresh,
   children,
   ...frame
@@ -33,21 +30,11 @@ export function Page({
         }
         contentContainerStyle={[
           styles.content,
-          { paddingBottom: space.xl + (footer ? 0 : bottom) },
+          { paddingBottom: space.xl + (frame.footer ? 0 : bottom) },
         ]}
       >
         {children}
       </ScrollView>
-      {footer ? (
-        <View
-          style={[
-            styles.footer,
-            { paddingBottom: space.m + (frame.root ? 0 : bottom) },
-          ]}
-        >
-          <View style={styles.footerContent}>{footer}</View>
-        </View>
-      ) : null}
     </PageFrame>
   );
 }
@@ -59,11 +46,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.l,
     paddingTop: space.xs,
   },
-  footer: {
-    paddingTop: space.m,
-    borderTopWidth: 1,
-    borderColor: palette.line,
-    backgroundColor: palette.card,
-  },
-  footerContent: { ...column, gap: space.s, paddingHorizontal: space.l },
 });

@@ -26,9 +26,14 @@ const useSnack = create<{ snack: Snack | null; hosts: string[] }>(() => ({
   hosts: [],
 }));
 
-/** Shows a toast. One with an action stays longer, to give time to reach it. */
-export const showSnack = (text: string, action?: Snack['action']): void =>
-  useSnack.setState({ snack: { text, action } });
+/** Shows a toast, and returns a function that takes it back. One with an action stays longer, to give time to reach it. */
+export function showSnack(text: string, action?: Snack['action']): () => void {
+  const snack = { text, action };
+  useSnack.setState({ snack });
+  return () => {
+    if (useSnack.getState().snack === snack) dismissSnack();
+  };
+}
 
 export const dismissSnack = (): void => useSnack.setState({ snack: null });
 

@@ -1,2 +1,3 @@
-/** A font size or line height. Phones scale it by the member's text size setting. */
-export const textSize = (points: number): number => points;
+/** A font size or line height. Phones scale it by the member's text size setting, up to the text's `maxFontSizeMultiplier`. */
+export const textSize = (points: number, _mostGrowth?: number): number =>
+  points;

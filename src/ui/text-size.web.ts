@@ -1,3 +1,7 @@
 /** In rem, so that text follows the browser's font size. React Native's types know only numbers here. */
-export const textSize = (points: number): number =>
-  `${points / 16}rem` as unknown as number;
+export function textSize(points: number, mostGrowth?: number): number {
+  const size = `${points / 16}rem`;
+  return (mostGrowth
+    ? `min(${size}, ${points * mostGrowth}px)`
+    : size) as unknown as number;
+}

@@ -57,25 +57,30 @@ export const fontNames = {
   heavy: 'Atkinson-ExtraBold',
 } as const;
 
+/** How far larger text settings may enlarge the looks that share a bar with buttons. The rest have no limit. */
+export const MOST_GROWTH = { title: 1.3, pageTitle: 1.3, tab: 1.2 } as const;
+
 function face(
   fontFamily: string,
   size: number,
   lineHeight: number,
-  color: string = palette.ink,
+  mostGrowth?: number,
 ): TextStyle {
   return {
     fontFamily,
-    fontSize: textSize(size),
-    lineHeight: textSize(lineHeight),
-    color,
+    fontSize: textSize(size, mostGrowth),
+    lineHeight: textSize(lineHeight, mostGrowth),
+    color: palette.ink,
   };
 }
 
 export const textLooks = {
-  title: face(fontNames.heavy, 26, 32),
+  title: face(fontNames.heavy, 26, 32, MOST_GROWTH.title),
+  pageTitle: face(fontNames.heavy, 22, 28, MOST_GROWTH.pageTitle),
   heading: face(fontNames.heavy, 19, 26),
   strong: face(fontNames.bold, 16, 23),
   body: face(fontNames.regular, 16, 23),
-  detail: face(fontNames.regular, 15, 21, palette.softInk),
+  detail: { ...face(fontNames.regular, 15, 21), color: palette.softInk },
   label: face(fontNames.bold, 14, 20),
+  tab: face(fontNames.bold, 13, 18, MOST_GROWTH.tab),
 } as const;

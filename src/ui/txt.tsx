@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { textLooks } from './theme';
+import { MOST_GROWTH, textLooks } from './theme';
 
 interface TxtProps extends TextProps {
   look?: keyof typeof textLooks;
@@ -9,12 +9,22 @@ interface TxtProps extends TextProps {
   centered?: boolean;
 }
 
-const HEADING_PROPS = {
-  title: { role: 'heading', 'aria-level': 1 },
+const LOOK_PROPS: Partial<Record<keyof typeof textLooks, object>> = {
+  title: {
+    role: 'heading',
+    'aria-level': 1,
+    maxFontSizeMultiplier: MOST_GROWTH.title,
+  },
+  pageTitle: {
+    role: 'heading',
+    'aria-level': 1,
+    maxFontSizeMultiplier: MOST_GROWTH.pageTitle,
+  },
   heading: { role: 'heading', 'aria-level': 2 },
-} as const;
+  tab: { maxFontSizeMultiplier: MOST_GROWTH.tab },
+};
 
-/** All text. It wraps and is never cut short. `title` and `heading` are announced as headings. */
+/** All text. It wraps and is never cut short. Titles and headings are announced as headings. */
 export function Txt({
   look = 'body',
   color,
@@ -22,11 +32,9 @@ export function Txt({
   style,
   ...props
 }: TxtProps): ReactElement {
-  const heading =
-    look === 'title' || look === 'heading' ? HEADING_PROPS[look] : undefined;
   return (
     <Text
-      {...heading}
+      {...LOOK_PROPS[look]}
       {...props}
       style={[
         looks[look],

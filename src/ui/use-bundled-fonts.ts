@@ -6,13 +6,13 @@ import { useFonts } from 'expo-font';
 
 import { fontNames } from './theme';
 
-/** True once the fonts have loaded, or have failed to and the system's stand in. */
+/** True once the text's fonts have loaded, or have failed to and the system's stand in. The icons' larger font holds nothing up. */
 export function useBundledFonts(): boolean {
+  useFonts(Ionicons.font);
   const [loaded, error] = useFonts({
     [fontNames.regular]: regular,
     [fontNames.bold]: bold,
     [fontNames.heavy]: heavy,
-    ...Ionicons.font,
   });
   return loaded || error !== null;
 }

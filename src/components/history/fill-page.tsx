@@ -23,11 +23,16 @@ import {
   Txt,
 } from '@/ui';
 
+import {
+  fillHref,
+  orderHref,
+  prescriptionHref,
+  storyHref,
+} from '../navigation/links';
 import { CallButton } from '../shared/call-button';
 import { Freshness } from '../shared/freshness';
 import { NotLoaded } from '../shared/not-loaded';
 import { DocumentButtons } from '../statements/document-buttons';
-import { fillLink, storyLink } from './links';
 import { useLinkedEntries } from './use-linked-entries';
 
 const facts = (list: readonly FillFact[]): ReactElement[] =>
@@ -57,6 +62,7 @@ export function FillPage(): ReactElement {
   }
 
   const { fill } = entry;
+  const { orderId, prescriptionId } = fill;
   const { payment, medicine, source } = factsOf(fill);
   const siblings = sameMedicine(entries, member.id, entry.medicine);
   const position = siblings.indexOf(entry);
@@ -64,8 +70,6 @@ export function FillPage(): ReactElement {
     Previous: siblings[position + 1],
     Next: siblings[position - 1],
   };
-  const open = (pathname: string, target: string) => (): void =>
-    router.push({ pathname, params: { id: target, member: member.id } });
   return (
     <Page key={fill.id} title="Fill">
       <Column>
@@ -90,7 +94,7 @@ export function FillPage(): ReactElement {
         icon="pulse-outline"
         title="This medicine's story"
         detail="Supply, gaps and changes over time"
-        onPress={() => router.push(storyLink(member.id, fill.id))}
+        onPress={() => router.push(storyHref(fill.id, member.id))}
       />
       <Column gap="s">
         {Object.entries(neighbors).map(
@@ -101,23 +105,25 @@ export function FillPage(): ReactElement {
                 kind="secondary"
                 label={`${which} fill: ${formatDate(other.fill.fillDate)}`}
                 onPress={() =>
-                  router.replace(fillLink(member.id, other.fill.id))
+                  router.replace(fillHref(other.fill.id, member.id))
                 }
               />
             ),
         )}
-        {fill.orderId && (
+        {orderId && (
           <ActionButton
             kind="secondary"
             label="View order"
-            onPress={open('/order/[id]', fill.orderId)}
+            onPress={() => router.push(orderHref(orderId, member.id))}
           />
         )}
-        {fill.prescriptionId && (
+        {prescriptionId && (
           <ActionButton
             kind="secondary"
             label="View prescription"
-            onPress={open('/prescription/[id]', fill.prescriptionId)}
+            onPress={() =>
+              router.push(prescriptionHref(prescriptionId, member.id))
+            }
           />
         )}
       </Column>

@@ -10,7 +10,7 @@ import { formatDate } from '@/domain/shared/calendar';
 import { dotted } from '@/domain/shared/wording';
 import { cardSurface, palette, Row, space, Tag, Txt } from '@/ui';
 
-import { fillLink } from './links';
+import { fillHref } from '../navigation/links';
 
 export const FillRow = memo(function FillRow({
   entry: { fill, person },
@@ -22,7 +22,7 @@ export const FillRow = memo(function FillRow({
   return (
     <Pressable
       role="button"
-      onPress={() => router.push(fillLink(person.id, fill.id))}
+      onPress={() => router.push(fillHref(fill.id, person.id))}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       <Row wrap spread gap="xs">
@@ -51,7 +51,6 @@ const styles = StyleSheet.create({
   row: {
     ...cardSurface,
     gap: 2,
-    marginBottom: space.s,
     paddingHorizontal: space.l,
     paddingVertical: space.m,
   },

@@ -1,25 +1,15 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
 import { describeRange, type DateRange } from '@/domain/history/date-range';
-import { medicineOptions, searchFor, yearsOf } from '@/domain/history/filters';
-import { countOf, dotted } from '@/domain/shared/wording';
-import {
-  ActionButton,
-  Chip,
-  Column,
-  OptionRow,
-  Row,
-  SearchField,
-  Sheet,
-  Txt,
-} from '@/ui';
+import { yearsOf } from '@/domain/history/filters';
+import { countOf } from '@/domain/shared/wording';
+import { ActionButton, Chip, Column, Row, Sheet, Txt } from '@/ui';
 
 import { useHousehold } from '../session/session-context';
 import { DayField } from '../shared/day-field';
 import { PersonChoice } from '../shared/person-choice';
 import { EVERYONE, type HistoryView } from './history-filters';
-
-const MOST_MEDICINES_LISTED = 40;
+import { MedicineChoice } from './medicine-choice';
 
 function RangeChoice({
   view: {
@@ -81,64 +71,6 @@ function RangeChoice({
   );
 }
 
-function MedicineChoice({
-  view: {
-    entries,
-    filters: { medicines },
-    change,
-  },
-}: {
-  view: HistoryView;
-}): ReactElement {
-  const [search, setSearch] = useState('');
-  const options = useMemo(() => medicineOptions(entries), [entries]);
-  const matches = searchFor(search);
-  const found = options.filter(({ name, otherNames }) =>
-    matches([name, ...otherNames]),
-  );
-  return (
-    <Column gap="s">
-      <Txt look="strong">Medicine</Txt>
-      <SearchField
-        label="Find a medicine"
-        value={search}
-        onChangeText={setSearch}
-      />
-      {found
-        .slice(0, MOST_MEDICINES_LISTED)
-        .map(({ key, name, otherNames, fillCount }) => {
-          const others = medicines.filter((medicine) => medicine.key !== key);
-          const checked = others.length < medicines.length;
-          return (
-            <OptionRow
-              key={key}
-              kind="checkbox"
-              label={name}
-              detail={dotted(
-                ...otherNames,
-                `${countOf(fillCount, 'fill')} in all`,
-              )}
-              checked={checked}
-              onPress={() =>
-                change({
-                  medicines: checked ? others : [...others, { key, name }],
-                })
-              }
-            />
-          );
-        })}
-      {found.length > MOST_MEDICINES_LISTED && (
-        <Txt look="detail">
-          Search to find the other {found.length - MOST_MEDICINES_LISTED}.
-        </Txt>
-      )}
-      {found.length === 0 && (
-        <Txt look="detail">No medicine in this history matches.</Txt>
-      )}
-    </Column>
-  );
-}
-
 /** Every choice applies at once. The button only closes the sheet. */
 export function FilterSheet({
   view,
@@ -173,7 +105,11 @@ export function FilterSheet({
         />
       </Column>
       <RangeChoice view={view} />
-      <MedicineChoice view={view} />
+      <MedicineChoice
+        entries={view.entries}
+        chosen={view.filters.medicines}
+        change={view.change}
+      />
     </Sheet>
   );
 }

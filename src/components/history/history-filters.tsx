@@ -2,7 +2,9 @@ import {
   createContext,
   useContext,
   useMemo,
+  useReducer,
   useState,
+  type Dispatch,
   type ReactElement,
   type ReactNode,
 } from 'react';
@@ -39,7 +41,14 @@ export const NO_FILTERS: Filters = {
   search: '',
 };
 
-const FiltersContext = createContext<[Filters, (filters: Filters) => void]>([
+type Changes = Partial<Filters> | ((filters: Filters) => Partial<Filters>);
+
+const withChanges = (filters: Filters, changes: Changes): Filters => ({
+  ...filters,
+  ...(typeof changes === 'function' ? changes(filters) : changes),
+});
+
+const FiltersContext = createContext<[Filters, Dispatch<Changes>]>([
   NO_FILTERS,
   () => undefined,
 ]);
@@ -53,22 +62,30 @@ export function HistoryFilters({
   const household = useHousehold()
     .profiles.map((profile) => profile.id)
     .join();
-  const [chosen, choose] = useState({ household, filters: NO_FILTERS });
-  const filters = household.includes(chosen.household)
-    ? chosen.filters
-    : NO_FILTERS;
-  return (
-    <FiltersContext
-      value={[filters, (next) => choose({ household, filters: next })]}
-    >
-      {children}
-    </FiltersContext>
+  const [filters, change] = useReducer(withChanges, NO_FILTERS);
+  const [lastHousehold, setLastHousehold] = useState(household);
+  if (lastHousehold !== household) {
+    setLastHousehold(household);
+    if (!household.includes(lastHousehold)) change(NO_FILTERS);
+  }
+  return <FiltersContext value={[filters, change]}>{children}</FiltersContext>;
+}
+
+/** The profiles that a choice of member stands for. */
+export function usePeople(member: string | null): readonly Profile[] {
+  const { profiles, active } = useHousehold();
+  return useMemo(
+    () =>
+      member === EVERYONE
+        ? profiles
+        : [profiles.find(({ id }) => id === member) ?? active],
+    [member, profiles, active],
   );
 }
 
 export interface HistoryView extends LoadedEntries {
   filters: Filters;
-  change(changes: Partial<Filters>): void;
+  change: Dispatch<Changes>;
   people: readonly Profile[];
   span: DateSpan;
   shown: Entry[];
@@ -76,16 +93,10 @@ export interface HistoryView extends LoadedEntries {
 }
 
 export function useHistoryView(): HistoryView {
-  const [filters, setFilters] = useContext(FiltersContext);
-  const { profiles, active, today } = useHousehold();
+  const [filters, change] = useContext(FiltersContext);
+  const { today } = useHousehold();
   const { member, range, medicines, search } = filters;
-  const people = useMemo(
-    () =>
-      member === EVERYONE
-        ? profiles
-        : [profiles.find(({ id }) => id === member) ?? active],
-    [member, profiles, active],
-  );
+  const people = usePeople(member);
   const loaded = useEntries(people);
   const { entries } = loaded;
   const view = useMemo(() => {
@@ -103,7 +114,7 @@ export function useHistoryView(): HistoryView {
     ...view,
     people,
     filters,
-    change: (changes) => setFilters({ ...filters, ...changes }),
+    change,
   };
 }
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { describeRange } from '@/domain/history/date-range';
-import { describeOmissions, formatAmount } from '@/domain/history/totals';
+import { describeOmissions, describePaid } from '@/domain/history/totals';
 import { countOf, dotted } from '@/domain/shared/wording';
 import { Column, Notice, Panel, Txt } from '@/ui';
 
@@ -22,7 +22,7 @@ export function HistorySummary({
         <Txt look="detail">
           {dotted(describePeople(people), describeRange(filters.range))}
         </Txt>
-        <Txt look="heading">{`${countOf(totals.fills, 'fill')} · ${formatAmount(totals.member)} paid`}</Txt>
+        <Txt look="heading">{`${countOf(totals.fills, 'fill')} · ${describePaid(totals.member)}`}</Txt>
         {omissions && <Txt look="detail">{omissions}</Txt>}
       </Column>
       {!complete && (

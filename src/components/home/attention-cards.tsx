@@ -8,7 +8,7 @@ import { onShelf } from '@/domain/prescriptions/shelves';
 import { dotted } from '@/domain/shared/wording';
 import { LinkCard } from '@/ui';
 
-import { orderHref } from '../orders/links';
+import { orderHref } from '../navigation/links';
 import { ORDER_LOOKS } from '../orders/order-words';
 import { ordersInProgressWords, refillsDueWords } from './count-words';
 

@@ -14,7 +14,7 @@ import { dotted, fullName } from '@/domain/shared/wording';
 import { medicineListHtml } from '@/domain/statements/medicine-list-html';
 import { ActionButton, Column, Notice, Page, Panel, Txt } from '@/ui';
 
-import { storyLink } from '../history/links';
+import { storyHref } from '../navigation/links';
 import { useHousehold } from '../session/session-context';
 import { CallButton } from '../shared/call-button';
 import { DayField } from '../shared/day-field';
@@ -71,7 +71,7 @@ function Medicines({
                 kind="quiet"
                 label="See all fills"
                 spokenLabel={`See all fills of ${name}`}
-                onPress={() => router.push(storyLink(memberId, lastFill.id))}
+                onPress={() => router.push(storyHref(lastFill.id, memberId))}
               />
             )}
           </Panel>

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { Fragment, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 
 import { sameMedicine } from '@/domain/history/entries';
 import { labelOf, medicineOf } from '@/domain/history/medicine';
@@ -16,49 +16,62 @@ import { savedPrescriptions } from '@/infrastructure/prescriptions/saved-prescri
 import {
   ActionButton,
   Column,
+  LongList,
   Notice,
   Page,
+  PageFrame,
   Panel,
   Placeholder,
   Tag,
   Txt,
 } from '@/ui';
 
-import { fillLink } from '../history/links';
 import { useLinkedEntries } from '../history/use-linked-entries';
+import { fillHref, prescriptionHref } from '../navigation/links';
 import { useHousehold } from '../session/session-context';
 import { Freshness } from '../shared/freshness';
 import { NotLoaded } from '../shared/not-loaded';
 import { useSaved } from '../shared/use-saved';
 import { SupplyPicture } from './supply-picture';
 
-function ChapterCard({
-  chapter: { fill, supply, changes },
+/** A fill, and below it the gap that came before it. */
+function ChapterRow({
+  chapter: { fill, supply, gap, changes },
   memberId,
 }: {
   chapter: Chapter;
   memberId: string;
 }): ReactElement {
   return (
-    <Panel onPress={() => router.push(fillLink(memberId, fill.id))}>
-      <Column gap="xs">
-        <Txt look="strong">
-          {dotted(formatDate(fill.fillDate), labelOf(fill))}
-        </Txt>
-        {fill.status === 'reversed' ? (
-          <Tag label="Reversed" tone="caution" />
-        ) : (
-          <Txt look="detail">
-            {supply
-              ? `Estimated supply ${formatSpan(supply)}`
-              : 'Supply unknown'}
+    <Column gap="s">
+      <Panel onPress={() => router.push(fillHref(fill.id, memberId))}>
+        <Column gap="xs">
+          <Txt look="strong">
+            {dotted(formatDate(fill.fillDate), labelOf(fill))}
           </Txt>
-        )}
-        {changes.map((change) => (
-          <Tag key={change.kind} tone="good" label={describeChange(change)} />
-        ))}
-      </Column>
-    </Panel>
+          {fill.status === 'reversed' ? (
+            <Tag label="Reversed" tone="caution" />
+          ) : (
+            <Txt look="detail">
+              {supply
+                ? `Estimated supply ${formatSpan(supply)}`
+                : 'Supply unknown'}
+            </Txt>
+          )}
+          {changes.map((change) => (
+            <Tag key={change.kind} tone="good" label={describeChange(change)} />
+          ))}
+        </Column>
+      </Panel>
+      {gap && (
+        <Notice
+          tone="caution"
+          icon="remove-circle-outline"
+          title={describeGap(gap)}
+          text={formatSpan(gap)}
+        />
+      )}
+    </Column>
   );
 }
 
@@ -71,8 +84,8 @@ export function StoryPage(): ReactElement {
   const { today } = useHousehold();
   const history = useLinkedEntries();
   const { entries, member } = history;
-  const prescriptions =
-    useSaved(savedPrescriptions, member.id).value?.prescriptions ?? [];
+  const saved = useSaved(savedPrescriptions, member.id);
+  const prescriptions = saved.value?.prescriptions ?? [];
   const asked = prescriptions.find(({ id }) => id === params.prescription);
   const askedKey = asked && medicineOf(asked).key;
   const medicine = entries.find((entry) =>
@@ -83,14 +96,16 @@ export function StoryPage(): ReactElement {
   if (!medicine || !history.complete) {
     return (
       <Page title="Medicine">
-        {history.complete ? (
+        {!history.complete ? (
+          <NotLoaded what="this history" state={history} />
+        ) : params.prescription && !saved.value ? (
+          <NotLoaded what="this prescription" state={saved} />
+        ) : (
           <Placeholder
             icon="time-outline"
             title="No fill on record"
             text="Fills of this medicine will appear here."
           />
-        ) : (
-          <NotLoaded what="this history" state={history} />
         )}
       </Page>
     );
@@ -103,44 +118,41 @@ export function StoryPage(): ReactElement {
     (rx) => !rx.successorId && medicineOf(rx).key === medicine.key,
   );
   return (
-    <Page title="Medicine">
-      <Column>
-        <Txt look="heading">{medicine.name}</Txt>
-        <Txt>
-          {dotted(fullName(member), countOf(story.chapters.length, 'fill'))}
-        </Txt>
-      </Column>
-      <Panel title={describeSupply(story)}>
-        <SupplyPicture story={story} today={today} />
-      </Panel>
-      {prescription && (
-        <ActionButton
-          kind="secondary"
-          label="View prescription"
-          onPress={() =>
-            router.push({
-              pathname: '/prescription/[id]',
-              params: { id: prescription.id, member: member.id },
-            })
-          }
-        />
-      )}
-      <Column gap="s">
-        {[...story.chapters].reverse().map((chapter) => (
-          <Fragment key={chapter.fill.id}>
-            <ChapterCard chapter={chapter} memberId={member.id} />
-            {chapter.gap && (
-              <Notice
-                tone="caution"
-                icon="remove-circle-outline"
-                title={describeGap(chapter.gap)}
-                text={formatSpan(chapter.gap)}
+    <PageFrame title="Medicine">
+      <LongList
+        data={[...story.chapters].reverse()}
+        keyExtractor={({ fill }) => fill.id}
+        renderItem={({ item }) => (
+          <ChapterRow chapter={item} memberId={member.id} />
+        )}
+        onRefresh={history.refresh}
+        ListHeaderComponent={
+          <Column gap="l">
+            <Column>
+              <Txt look="heading">{medicine.name}</Txt>
+              <Txt>
+                {dotted(
+                  fullName(member),
+                  countOf(story.chapters.length, 'fill'),
+                )}
+              </Txt>
+            </Column>
+            <Panel title={describeSupply(story)}>
+              <SupplyPicture story={story} today={today} />
+            </Panel>
+            {prescription && (
+              <ActionButton
+                kind="secondary"
+                label="View prescription"
+                onPress={() =>
+                  router.push(prescriptionHref(prescription.id, member.id))
+                }
               />
             )}
-          </Fragment>
-        ))}
-      </Column>
-      <Freshness state={history} />
-    </Page>
+            <Freshness state={history} />
+          </Column>
+        }
+      />
+    </PageFrame>
   );
 }

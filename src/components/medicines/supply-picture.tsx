@@ -11,11 +11,10 @@ import { Column, palette, Txt } from '@/ui';
 
 /** Where the part of a stretch that falls in a year lies along that year's track. */
 function placeIn(year: number, { from, to }: Stretch): ViewStyle | null {
+  if (year < yearOf(from) || yearOf(to) < year) return null;
   const start = Math.max(0, daysBetween(`${year}-01-01`, from) / 3.65);
   const end = Math.min(100, (daysBetween(`${year}-01-01`, to) + 1) / 3.65);
-  return yearOf(from) <= year && year <= yearOf(to)
-    ? { left: `${start}%`, width: `${end - start}%` }
-    : null;
+  return { left: `${start}%`, width: `${end - start}%` };
 }
 
 /** A track for each year, January to December. The list below it gives the same facts as text. */

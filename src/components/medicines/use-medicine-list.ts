@@ -4,6 +4,7 @@ import {
   medicineListOf,
   type MedicineList,
 } from '@/domain/medicines/medicine-list';
+import { canStillBeFilled } from '@/domain/prescriptions/standing';
 import { savedHistory } from '@/infrastructure/history/saved-history';
 import { savedPrescriptions } from '@/infrastructure/prescriptions/saved-prescriptions';
 
@@ -20,11 +21,7 @@ export function useMedicineList(
   const all = prescriptions.value?.prescriptions;
   const list = useMemo(() => {
     if (!history?.marker || !all) return undefined;
-    const fillable = all.filter(
-      (rx) =>
-        rx.openOrder ||
-        (!rx.successorId && rx.refillsRemaining > 0 && rx.expiresOn >= today),
-    );
+    const fillable = all.filter((rx) => canStillBeFilled(rx, today));
     return medicineListOf(history.fills, fillable, today);
   }, [history, all, today]);
   return {

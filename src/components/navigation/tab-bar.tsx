@@ -57,12 +57,7 @@ export function TabBar({
               <View style={[styles.icon, selected && styles.currentIcon]}>
                 <Icon name={selected ? currentIcon : icon} color={ink} />
               </View>
-              <Txt
-                look="label"
-                color={ink}
-                maxFontSizeMultiplier={1.2}
-                style={styles.label}
-              >
+              <Txt look="tab" color={ink}>
                 {label}
               </Txt>
             </Pressable>
@@ -92,6 +87,4 @@ const styles = StyleSheet.create({
     borderRadius: corner.round,
   },
   currentIcon: { backgroundColor: palette.paleGreen },
-  // Four labels must fit one line at any text size, as in the systems' own tab bars.
-  label: { fontSize: 13, lineHeight: 18 },
 });

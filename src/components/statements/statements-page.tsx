@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { yearsOf } from '@/domain/history/filters';
-import { formatAmount, totalsOf } from '@/domain/history/totals';
+import { describePaid, totalsOf } from '@/domain/history/totals';
 import { formatSpan, yearOf } from '@/domain/shared/calendar';
 import { countOf, dotted } from '@/domain/shared/wording';
 import {
@@ -18,6 +18,7 @@ import {
   describePeople,
   EVERYONE,
   useHistoryView,
+  usePeople,
 } from '../history/history-filters';
 import { useEntries, type LoadedEntries } from '../history/use-entries';
 import { useHousehold } from '../session/session-context';
@@ -48,7 +49,7 @@ function Offer({
     return <Txt look="detail">No fills to put in this statement.</Txt>;
   return (
     <>
-      <Txt look="strong">{`${countOf(totals.fills, 'fill')}, ${formatAmount(totals.member)} paid`}</Txt>
+      <Txt look="strong">{`${countOf(totals.fills, 'fill')}, ${describePaid(totals.member)}`}</Txt>
       <DocumentButtons
         what={what}
         fileName={statement.title.toLowerCase().replaceAll(' ', '-')}
@@ -60,15 +61,12 @@ function Offer({
 }
 
 export function StatementsPage(): ReactElement {
-  const { profiles, active, today } = useHousehold();
+  const { active, today } = useHousehold();
   const view = useHistoryView();
   const [member, setMember] = useState(view.filters.member ?? active.id);
   const [year, setYear] = useState(yearOf(today) - 1);
   const [basis, setBasis] = useState<YearBasis>('paid');
-  const people =
-    member === EVERYONE
-      ? profiles
-      : [profiles.find(({ id }) => id === member) ?? active];
+  const people = usePeople(member);
   const history = useEntries(people);
   const years = [
     ...new Set([

@@ -43,8 +43,14 @@ export function totalsOf(entries: readonly { fill: Fill }[]): Totals {
 }
 
 /** A sum of nothing but unknowns is unknown, not $0.00. */
-export const formatAmount = ({ cents, known, unknown }: Amount): string =>
-  known === 0 && unknown > 0 ? 'Unknown' : formatCents(cents);
+const isUnknown = ({ known, unknown }: Amount): boolean =>
+  known === 0 && unknown > 0;
+
+export const formatAmount = (amount: Amount): string =>
+  isUnknown(amount) ? 'Unknown' : formatCents(amount.cents);
+
+export const describePaid = (amount: Amount): string =>
+  isUnknown(amount) ? 'cost unknown' : `${formatCents(amount.cents)} paid`;
 
 export const formatKnownCents = (cents: number | null): string | null =>
   cents === null ? null : formatCents(cents);

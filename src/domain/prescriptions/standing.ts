@@ -24,14 +24,27 @@ export type Standing = Pick<
   'status' | 'nextDueDate' | 'eligibleOn' | 'obstacle' | 'canRequestRenewal'
 >;
 
+const hasEnded = (
+  facts: Pick<RxFacts, 'replaced' | 'expiresOn' | 'refillsRemaining'>,
+  today: CalendarDate,
+): boolean =>
+  facts.replaced || facts.expiresOn < today || facts.refillsRemaining < 1;
+
+/** A fill is on its way, or one can be ordered sooner or later. It takes the day, as a saved copy may be old. */
+export const canStillBeFilled = (
+  rx: Prescription,
+  today: CalendarDate,
+): boolean =>
+  rx.openOrder !== null ||
+  !hasEnded({ ...rx, replaced: rx.successorId !== null }, today);
+
 function statusOf(
   facts: RxFacts,
   nextDueDate: CalendarDate | null,
   today: CalendarDate,
 ): RxStatus {
   if (facts.renewalPending) return 'renewal_pending';
-  if (facts.replaced || facts.expiresOn < today || facts.refillsRemaining < 1)
-    return 'expired';
+  if (hasEnded(facts, today)) return 'expired';
   const runningOut =
     nextDueDate === null || nextDueDate <= shiftDays(today, DUE_WITHIN_DAYS);
   return runningOut && !facts.ordered ? 'due' : 'active';

@@ -1,18 +1,27 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, type ReactElement, type ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import BottomSheet, {
+  BottomSheetScrollView,
+  BottomSheetTextInput,
+} from '@gorhom/bottom-sheet';
+import type { ReactElement, ReactNode } from 'react';
+import {
+  Modal,
+  Platform,
+  Pressable,
+  StyleSheet,
+  TextInput,
+  View,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './icon-button';
+import { InputKind } from './input-box';
 import { Row } from './layout';
 import { Snackbar } from './snackbar';
 import { column, corner, palette, space } from './theme';
 import { Txt } from './txt';
 
-export const InSheet = createContext(false);
-
-interface SheetProps {
+export interface SheetProps {
   open: boolean;
   onClose: () => void;
   title: string;
@@ -23,6 +32,14 @@ interface SheetProps {
   children: ReactNode;
 }
 
+// The library's input makes room for a phone's keyboard, and throws in a browser.
+const SHEET_INPUT = {
+  Input:
+    Platform.OS === 'web'
+      ? TextInput
+      : (BottomSheetTextInput as unknown as typeof TextInput),
+};
+
 const SNAP_POINTS = { half: ['60%', '92%'], full: ['92%'] };
 
 // The library's parts call themselves sliders, which hides their content from screen readers.
@@ -30,7 +47,7 @@ const SheetBackground = (): ReactElement => <View style={styles.background} />;
 const SheetHandle = (): ReactElement => <View style={styles.handle} />;
 
 /** A bottom sheet. The modal around it gives it Escape, Android's Back button and a focus trap. */
-export function Sheet({
+export function DraggableSheet({
   open,
   onClose,
   title,
@@ -68,7 +85,7 @@ export function Sheet({
             backgroundComponent={SheetBackground}
             handleComponent={SheetHandle}
           >
-            <InSheet value>
+            <InputKind value={SHEET_INPUT}>
               <Row spread style={styles.header}>
                 <Txt look="heading">{title}</Txt>
                 <IconButton icon="close" label="Close" onPress={onClose} />
@@ -93,7 +110,7 @@ export function Sheet({
                   {footer}
                 </View>
               ) : null}
-            </InSheet>
+            </InputKind>
           </BottomSheet>
         </View>
         <Snackbar />

@@ -1,0 +1,58 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ListCell } from './list-cell';
+import { column, space } from './theme';
+import { usePullToRefresh } from './use-pull-to-refresh';
+
+type LongListProps<Item> = Pick<
+  FlashListProps<Item>,
+  | 'data'
+  | 'renderItem'
+  | 'keyExtractor'
+  | 'getItemType'
+  | 'ListHeaderComponent'
+  | 'ListEmptyComponent'
+  | 'ListFooterComponent'
+> & { onRefresh: () => Promise<unknown> };
+
+/** A new filter is a new list, so there is no row to hold in place. */
+const NO_ANCHOR = { disabled: true };
+
+const Gap = (): ReactElement => <View style={styles.gap} />;
+
+/** The content of a `PageFrame` that draws only the rows in view. Rows are reused, so they must keep no state. */
+export function LongList<Item>({
+  onRefresh,
+  ...props
+}: LongListProps<Item>): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View style={styles.list}>
+      <FlashList
+        {...props}
+        {...usePullToRefresh(onRefresh)}
+        CellRendererComponent={ListCell}
+        ItemSeparatorComponent={Gap}
+        ListHeaderComponentStyle={styles.header}
+        ListFooterComponentStyle={styles.footer}
+        maintainVisibleContentPosition={NO_ANCHOR}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{
+          paddingHorizontal: space.l,
+          paddingTop: space.xs,
+          paddingBottom: space.xl + bottom,
+        }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { ...column, flex: 1 },
+  gap: { height: space.s },
+  header: { paddingBottom: space.s },
+  footer: { paddingTop: space.l },
+});

@@ -1,0 +1,1 @@
+export { DraggableSheet as Sheet } from './draggable-sheet';
