@@ -76,6 +76,67 @@ test('field case 4: filters and scroll position hold across a fill, and all of i
   await app.snap('history-offline');
 });
 
+test('the keyboard goes through a long history in order, and comes back to the row that it opened', async () => {
+  const app = await openHistory('dana');
+  await filterBy(app, 'Everyone', 'All time');
+  const { keyboard } = app.page;
+  const focusedRow = () =>
+    app.page.evaluate(async () => {
+      await new Promise((resolve) => setTimeout(resolve, 30));
+      return document.activeElement.textContent;
+    });
+  async function walk(key, rows) {
+    const seen = [];
+    while (seen.length < rows) {
+      await keyboard.press(key);
+      seen.push(await focusedRow());
+    }
+    return seen;
+  }
+  await app.page.getByRole('button', { name: 'Refresh' }).last().focus();
+  const down = await walk('Tab', 60);
+  const dates = down.map((row) => Date.parse(/\w{3} \d+, \d{4}/.exec(row)[0]));
+  expect(dates).toEqual([...dates].sort((a, b) => b - a));
+  expect(new Set(down).size).toBe(60);
+
+  await keyboard.press('Enter');
+  await app.see('Who paid');
+  await keyboard.press('Tab');
+  await keyboard.press('Enter');
+  await app.notSee('Who paid');
+  expect(await focusedRow()).toBe(down.at(-1));
+  expect(await walk('Shift+Tab', 59)).toEqual(down.slice(0, -1).reverse());
+});
+
+test('field case 3: a failure, no match and no history each have their own screen', async () => {
+  await backend.fail({ match: '^GET /fills', status: 503 });
+  const app = await openHistory('noel');
+  await app.see("We couldn't load this history");
+  await app.checkScreen('history-failed');
+  await backend.heal();
+  await app.press('Try again');
+  await app.see('No history yet');
+  await app.checkScreen('history-empty');
+
+  const dana = await openHistory('dana');
+  await dana.type('Search history', 'no such drug');
+  await dana.see('No fills match');
+  await dana.checkScreen('history-no-match');
+});
+
+test('a sheet whose code cannot be fetched says so, and opens once it can', async () => {
+  const app = await open('/', { serviceWorkers: 'block' });
+  await app.page.route('**/draggable-sheet-*.js', (route) => route.abort());
+  await app.signIn('dana');
+  await app.openTab('History');
+  await app.press('Filters');
+  await app.see("That couldn't open.");
+  await app.page.unrouteAll();
+  await app.press('Filters');
+  await app.see('Date range');
+  expect(await app.page.getByRole('dialog').count()).toBe(1);
+});
+
 test.each(['Pacific/Honolulu', 'Pacific/Guam'])(
   'field case 1: January 1 stays January 1 in %s',
   async (timezoneId) => {

@@ -1,4 +1,4 @@
-import { mkdirSync, readFileSync } from 'node:fs';
+import { mkdirSync } from 'node:fs';
 import { resolve } from 'node:path';
 
 import { chromium } from 'playwright-core';
@@ -6,36 +6,11 @@ import { chromium } from 'playwright-core';
 import { chromiumPath } from '../../scripts/programs';
 import { afterThisTest } from '../clean-up';
 import { remoteBackend } from '../remote-backend';
-
-const AXE = readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8');
-
-/** Runs in the page: text that runs off the side of the screen, or that an ancestor cuts short. */
-function findClippedText() {
-  const clipped = [];
-  const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
-  while (walker.nextNode()) {
-    const { parentElement: element, textContent } = walker.currentNode;
-    if (
-      !textContent.trim() ||
-      element.closest('[aria-hidden="true"], noscript') ||
-      !element.checkVisibility({ visibilityProperty: true })
-    )
-      continue;
-    const range = document.createRange();
-    range.selectNodeContents(walker.currentNode);
-    const text = range.getBoundingClientRect();
-    let cut = text.left < -1 || text.right > window.innerWidth + 1;
-    for (let box = element; box && !cut; box = box.parentElement) {
-      const { overflowX, overflowY } = getComputedStyle(box);
-      const edges = box.getBoundingClientRect();
-      if (overflowX === 'hidden' && text.right > edges.right + 1) cut = true;
-      if (/auto|scroll/.test(overflowY)) break;
-      if (overflowY === 'hidden' && text.bottom > edges.bottom + 4) cut = true;
-    }
-    if (cut) clipped.push(textContent);
-  }
-  return clipped;
-}
+import {
+  clippedAtLargeText,
+  keyboardFaults,
+  seriousAxeFindings,
+} from './check-screen';
 
 function member(page, context) {
   const app = {
@@ -83,39 +58,17 @@ function member(page, context) {
       await page.screenshot({ path: `screenshots/${name}.png` });
     },
 
-    /** The screen has no serious or critical axe finding, and cuts no text off at 200% on a 320 px screen. */
+    /** The screen has no serious or critical axe finding, holds at 200% text on a 320 px screen, and works by keyboard. */
     async checkScreen(name) {
       await app.snap(name);
-      await page.evaluate(AXE);
-      const { violations } = await page.evaluate(() =>
-        window.axe.run({ resultTypes: ['violations'] }),
-      );
-      const serious = violations.filter(({ impact }) =>
-        ['serious', 'critical'].includes(impact),
-      );
-      expect(
-        serious.map(
-          ({ id, nodes }) => `${name}: ${id}: ${nodes[0].html.slice(0, 300)}`,
-        ),
-      ).toEqual([]);
-
-      const size = page.viewportSize();
-      const scaleText = (fontSize) =>
-        page.evaluate(
-          (value) => void (document.documentElement.style.fontSize = value),
-          fontSize,
-        );
-      await page.setViewportSize({ width: 320, height: 640 });
-      await scaleText('200%');
-      await page.waitForTimeout(400);
-      await app.snap(`${name}-large-text`);
-      expect({ name, clipped: await page.evaluate(findClippedText) }).toEqual({
+      expect({
         name,
-        clipped: [],
-      });
-      await scaleText('');
-      await page.setViewportSize(size);
-      await page.waitForTimeout(200);
+        axe: await seriousAxeFindings(page),
+        clipped: await clippedAtLargeText(page, () =>
+          app.snap(`${name}-large-text`),
+        ),
+        keyboard: await keyboardFaults(page),
+      }).toEqual({ name, axe: [], clipped: [], keyboard: [] });
     },
   };
   return app;
