@@ -1,91 +1,172 @@
-import { array, constantFrom, sample } from 'fast-check';
+import {
+  array,
+  boolean,
+  constant,
+  constantFrom,
+  date,
+  double,
+  integer,
+  oneof,
+  record,
+  sample,
+  tuple,
+  uuid,
+} from 'fast-check';
 
-import { openRouteWorld } from '@test/server/route-world';
+import { awkwardText, awkwardValue } from '@test/awkward-values';
+import { openBackend } from '@test/server/open-backend';
+import {
+  addressOf,
+  operationsIn,
+  routeExamples,
+} from '@test/server/route-examples';
 
-const JUNK = [
-  null,
-  true,
-  -1,
-  0.5,
-  2 ** 53,
-  '',
-  'a\u0000b',
-  '\ud800',
-  "%' OR 1=1",
-  '9'.repeat(5000),
-  '0000-00-00',
-  [],
-  {},
+/** Requests for each field of each route. */
+const RUNS = Math.ceil(Number(process.env.FUZZ_RUNS ?? 40) / 5);
+
+const HEADERS = [
+  ...['authorization', 'x-profile-id', 'x-device-id', 'x-idle-seconds'],
+  ...['idempotency-key', 'content-type', 'content-encoding', 'accept-encoding'],
 ];
-const text = (value) =>
-  encodeURIComponent(Buffer.from(String(value)).toString());
 
-/** Values that fit the schema, or lie on its bounds, mixed with junk. */
-function candidates(schema = {}, ids) {
-  const { minimum, maximum, maxLength = 1 } = schema;
-  if (schema.enum) return [...schema.enum, null];
-  if (schema.format === 'uuid') return [...ids, ''];
-  return [...JUNK, minimum, maximum, 'a'.repeat(maxLength), '9999-12-31'];
+/** What HTTP lets a header carry. */
+const headerText = awkwardText.map((text) =>
+  Buffer.from(text)
+    .toString('latin1')
+    .replace(/[^\t -~\x80-\xff]/g, ''),
+);
+
+/** Values that the schema allows: on its bounds, awkward, or the IDs of other real things. */
+function fitting(schema, ids) {
+  const { type, format, minimum: min, maximum: max, maxLength = 300 } = schema;
+  const choices = schema.anyOf ?? schema.oneOf;
+  const within = (one) => fitting(one, ids);
+  if (choices) return oneof(...choices.map(within));
+  if (Array.isArray(type))
+    return oneof(...type.map((one) => within({ type: one })));
+  if (schema.enum) return constantFrom(...schema.enum);
+  if (format === 'uuid')
+    return oneof(
+      uuid(),
+      constantFrom(...ids),
+      constantFrom(...ids).map((id) => id.toUpperCase()),
+    );
+  if (format === 'date')
+    return date({
+      min: new Date('0000-01-01'),
+      max: new Date('9999-12-31'),
+      noInvalidDate: true,
+    }).map((day) => day.toISOString().slice(0, 10));
+  const bounds = constantFrom(min ?? -1e308, max ?? 1e308);
+  return {
+    null: () => constant(null),
+    boolean,
+    integer: () => oneof(bounds, integer({ min, max })),
+    number: () => oneof(bounds, double({ min, max, noNaN: true })),
+    string: () => awkwardText.map((text) => text.slice(0, maxLength)),
+    array: () => array(within(schema.items), { maxLength: schema.maxItems }),
+    object: () =>
+      record(
+        Object.fromEntries(
+          Object.entries(schema.properties).map(([name, one]) => [
+            name,
+            within(one),
+          ]),
+        ),
+        { requiredKeys: schema.required ?? [] },
+      ),
+  }[type]();
 }
 
-test('generated requests to every documented route give no 5xx', async () => {
-  const world = await openRouteWorld();
-  const { owner, operator, guest } = world.callers;
-  const ids = [world.fill, world.order, world.card, world.address, world.drug];
-  const { paths } = (await guest.get('/openapi.json')).body;
-  let seed = 0;
-  const pick = (schema) =>
-    sample(array(constantFrom(...candidates(schema, ids)), { minLength: 1 }), {
-      seed: seed++,
-      numRuns: 1,
-    })[0][0];
-  const failures = [];
-  for (const [pattern, operations] of Object.entries(paths))
-    for (const [method, { parameters = [], requestBody }] of Object.entries(
-      operations,
-    ))
-      for (let round = 0; round < 12; round++) {
-        // Signing out would turn the member's other requests into 401s.
-        const client = pattern.endsWith('/logout')
-          ? guest
-          : pattern.includes('/operator/')
-            ? operator
-            : owner;
-        const path = pattern
-          .replace(/^\/api/, '')
-          .replace(/{\w+}/, () =>
-            text(pick(round % 2 ? { format: 'uuid' } : {})),
-          );
-        const query = parameters
-          .filter((one, at) => one.in === 'query' && (at + round) % 3 === 0)
-          .map(({ name, schema }) => `${name}=${text(pick(schema))}`);
-        const fields =
-          requestBody?.content['application/json'].schema.properties;
-        const body =
-          fields &&
-          Object.fromEntries(
-            Object.entries(fields).map(([name, schema]) => [
-              name,
-              pick(schema),
-            ]),
-          );
-        const { status } = await client[method](
-          `${path}?${query.join('&')}`,
-          body,
-        );
-        if (status >= 500) failures.push({ method, path, query, body, status });
-      }
-  expect(Object.keys(paths).length).toBeGreaterThan(40);
-  expect(failures).toEqual([]);
+/** Ways to change a good request: one field at a time, then the whole body, then a header. */
+function changesTo({ parameters = [], requestBody }, ids) {
+  const body = requestBody?.content['application/json'].schema;
+  const any = (schema) => oneof(fitting(schema, ids), awkwardValue);
+  const field = (part, name, schema) =>
+    any(schema).map((value) =>
+      part === 'path' ? { param: value } : { [part]: { [name]: value } },
+    );
+  return [
+    ...parameters.map((one) => field(one.in, one.name, one.schema)),
+    ...(body?.oneOf ?? (body ? [body] : [])).flatMap(({ properties }) =>
+      Object.entries(properties).map(([name, schema]) =>
+        field('body', name, schema),
+      ),
+    ),
+    ...(body ? [any(body).map((wholeBody) => ({ wholeBody }))] : []),
+    tuple(constantFrom(...HEADERS), headerText).map(([name, value]) => ({
+      headers: { [name]: value },
+    })),
+  ];
+}
+
+const changed = (example, change) => ({
+  ...example,
+  ...change,
+  headers: { ...example.headers, ...change.headers },
+  body:
+    'wholeBody' in change
+      ? change.wholeBody
+      : example.body && { ...example.body, ...change.body },
 });
 
-test.each([
-  ['oversized', JSON.stringify({ username: 'a'.repeat(5_000_000) }), 413],
-  ['deeply nested', '['.repeat(10_000) + ']'.repeat(10_000), 400],
-])('a body that is %s is refused', async (_name, body, status) => {
-  const { callers } = await openRouteWorld();
-  const reply = await callers.guest.post('/auth/login', body, {
-    'content-type': 'application/json',
+test('every documented route takes a good request, and gives no 5xx for one that is changed', async () => {
+  let handled = 0;
+  const backend = await openBackend({
+    settings: { LOG_LEVEL: 'error' },
+    beforeReady: (server) =>
+      server.addHook('preHandler', async () => void handled++),
   });
-  expect(reply.status).toBe(status);
+  async function send(route, example) {
+    const payload = JSON.stringify(example.body);
+    const { statusCode, body } = await backend.server.inject({
+      ...addressOf(route, example),
+      payload,
+      headers: {
+        ...(payload && { 'content-type': 'application/json' }),
+        ...example.headers,
+      },
+    });
+    return { status: statusCode, text: body };
+  }
+  const examples = await routeExamples(backend.services, backend, send);
+  const operations = operationsIn(
+    (await backend.guest.get('/openapi.json')).body,
+  );
+  expect(Object.keys(examples).sort()).toEqual(
+    operations.map(([route]) => route).sort(),
+  );
+  const ids = Object.values(backend.ids);
+  for (const table of ['addresses', 'drugs', 'orders', 'prescriptions'])
+    ids.push(
+      (await backend.db.selectFrom(table).select('id').executeTakeFirst()).id,
+    );
+
+  const failures = [];
+  const tally = { sent: 0, handled: 0 };
+  let seed = 0;
+  for (const [route, operation] of operations) {
+    const changes = changesTo(operation, ids).flatMap((change) =>
+      sample(change, { numRuns: RUNS, seed: seed++ }),
+    );
+    const handledEarlier = tally.handled;
+    let example = await examples[route]();
+    const good = await send(route, example);
+    if (good.status >= 300) failures.push({ route, ...good });
+    let spent = true;
+    for (const change of changes) {
+      if (spent) example = await examples[route]();
+      handled = 0;
+      const { status, text } = await send(route, changed(example, change));
+      tally.sent += 1;
+      tally.handled += handled;
+      spent = (status < 300 && !route.startsWith('GET')) || status === 429;
+      if (status >= 500 || (status >= 400 && !JSON.parse(text).detail))
+        failures.push({ route, change, status, log: backend.log.at(-1) });
+    }
+    if (tally.handled === handledEarlier)
+      failures.push({ route, text: 'No changed request reached the handler.' });
+  }
+  expect(failures).toEqual([]);
+  expect(tally.handled / tally.sent).toBeGreaterThan(1 / 3);
 });

@@ -10,6 +10,9 @@ import { runImport, type ImportOptions } from '../imports/run-import';
 
 const PROGRESS_EVERY_MS = 2000;
 
+/** Messages quote the file, whose control characters a terminal would obey. */
+const printable = (text: string): string => text.replace(/[^\P{Cc}\n]/gu, '?');
+
 function progressPrinter(): ImportOptions['onProgress'] {
   let printedAt = Date.now();
   return (stage, rows) => {
@@ -40,7 +43,9 @@ export function addImportCommand(
           { dryRun, onProgress: progressPrinter() },
         ).catch((error: unknown) => {
           throw error instanceof ImportError
-            ? new ImportError(`${error.message}\nNothing was imported.`)
+            ? new ImportError(
+                `${printable(error.message)}\nNothing was imported.`,
+              )
             : error;
         });
         if (written) {
@@ -57,7 +62,7 @@ export function addImportCommand(
           console.log(
             `Dry run: ${countOf(rows, 'row')} of ${kind} can be imported. Nothing was written.`,
           );
-        for (const note of notes) console.log(note);
+        for (const note of notes) console.log(printable(note));
       }),
     );
 }

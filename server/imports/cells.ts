@@ -25,7 +25,7 @@ export function readValue<T>(
     );
   const { longest = LONGEST_CELL } = reader;
   if (text.length > longest) throw refuse(`Use at most ${longest} characters.`);
-  if (/[\0\uFFFD]/.test(text))
+  if (/[\0\uFFFD\p{Cs}]/u.test(text))
     throw refuse('The file is not UTF-8 text. Save it as "CSV UTF-8".');
   const reading = reader(text);
   if (reading.problem !== undefined) throw refuse(reading.problem);

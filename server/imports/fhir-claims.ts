@@ -8,6 +8,9 @@ import { hasCode, optional, required, type FhirFormat } from './fhir';
 import { claimSchema, type Claim, type ClaimItem } from './fhir-claim-schema';
 import { RecordError } from './importer';
 
+/** Each item is read against the whole claim. A pharmacy claim seldom has a second. */
+const MOST_ITEMS = 100;
+
 const infoOf = (
   claim: Claim,
   ...codes: string[]
@@ -178,6 +181,8 @@ export const fhirClaims: FhirFormat<Claim, FillRecord> = {
     if (unsettled || (claim.use ?? 'claim') !== 'claim')
       return 'a draft, an estimate or a claim that was not processed';
     if (claim.item.length === 0) throw new RecordError('It has no item.');
+    if (claim.item.length > MOST_ITEMS)
+      throw new RecordError(`It has more than ${MOST_ITEMS} items.`);
     return claim.item.map((item, index) => fillOf(claim, item, index));
   },
 };

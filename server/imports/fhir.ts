@@ -7,10 +7,28 @@ import { readValue, type CellReader } from './cells';
 import { findingOf, RecordError, type Finding } from './importer';
 import { readJsonRecords } from './json-records';
 
-/** A repeating element, which FHIR leaves out when it is empty. */
-export const listOf = <Item extends z.ZodType>(
-  item: Item,
-): z.ZodDefault<z.ZodArray<Item>> => z.array(item).default([]);
+/** A repeating element, which FHIR leaves out when it is empty. Zod's own array would keep an issue for every bad item. */
+export const listOf = <Item>(item: z.ZodType<Item>): z.ZodType<Item[]> =>
+  z
+    .array(z.unknown())
+    .default([])
+    .transform((values, context) => {
+      const items: Item[] = [];
+      for (const value of values) {
+        const result = item.safeParse(value);
+        if (!result.success) {
+          for (const { message, path } of result.error.issues)
+            context.addIssue({
+              code: 'custom',
+              message,
+              path: [items.length, ...path],
+            });
+          return z.NEVER;
+        }
+        items.push(result.data);
+      }
+      return items;
+    });
 
 export const optionalText = z.string().optional();
 
@@ -68,16 +86,16 @@ export interface FhirFormat<Resource, Row> {
   toRows(resource: Resource): Row[] | string;
 }
 
-export async function isJsonFile(file: string): Promise<boolean> {
-  return /^\s*(\{|\[\s*\{)/.test(
-    await text(createReadStream(file, { end: 1023 })),
-  );
-}
+const startOf = (file: string): Promise<string> =>
+  text(createReadStream(file, { end: 1023 }));
+
+export const isJsonFile = async (file: string): Promise<boolean> =>
+  /^\s*(\{|\[\s*\{)/.test(await startOf(file));
 
 const envelope = z.object({
   resourceType: z.string(),
   id: optionalText.catch(undefined),
-  entry: listOf(z.unknown()).catch([]),
+  entry: z.array(z.unknown()).catch([]),
 });
 
 const bundleEntry = z.object({ resource: z.unknown().optional() });
@@ -122,18 +140,17 @@ function* findingsIn<Resource, Row extends object>(
   else yield finding;
 }
 
-/** Streams the resources of a file that holds one, a bundle, or one on each line. */
+/** Streams the resources of a file that holds one, a bundle, an array, or one on each line. */
 export async function* readFhir<Resource, Row extends object>(
   file: string,
   format: FhirFormat<Resource, Row>,
 ): AsyncGenerator<Finding<Row>> {
+  const root = /^\s*\[/.test(await startOf(file)) ? '$.*' : '$';
   for await (const { where, path, value } of readJsonRecords(file, [
-    '$',
-    '$.entry.*',
-  ])) {
-    if (path.length > 0) yield* findingsInEntry(where, value, format);
-    else
-      for (const resource of [value].flat())
-        yield* findingsIn(where, resource, format);
-  }
+    root,
+    `${root}.entry.*`,
+  ]))
+    yield* path.at(-2) === 'entry'
+      ? findingsInEntry(where, value, format)
+      : findingsIn(where, value, format);
 }

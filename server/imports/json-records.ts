@@ -2,11 +2,16 @@ import { createReadStream } from 'node:fs';
 
 import { JSONParser, TokenType } from '@streamparser/json';
 
+import { countOf } from '@/domain/shared/wording';
+
 import { ImportError } from './importer';
 
 const MEGABYTE = 1024 * 1024;
 
-export const JSON_LIMITS = { recordBytes: 32 * MEGABYTE, depth: 64 };
+/** What one record may hold, together with what the document around it has held so far. Keys count as values. */
+const LIMITS = { bytes: 32 * MEGABYTE, values: 250_000, depth: 64 };
+
+const TOO_LARGE = `It is larger than ${LIMITS.bytes / MEGABYTE} MB, or the file has another layout.`;
 
 export interface JsonRecord {
   /** Like `Record 12`, counting from the start of the file. */
@@ -19,7 +24,7 @@ export interface JsonRecord {
 /**
  * Streams the values at the given paths, such as `$.results.*`, from one JSON document or from several in a row
  * (NDJSON). A record inside another record comes first, and is left out of the outer one. Yields nothing when no
- * path matches. Throws `ImportError` for a file that is not JSON, is cut short, or passes `JSON_LIMITS`.
+ * path matches. Throws `ImportError` for a file that is not JSON, is cut short, or passes a limit.
  */
 export async function* readJsonRecords(
   file: string,
@@ -30,21 +35,37 @@ export async function* readJsonRecords(
     keepStack: false,
     separator: '',
     stringBufferSize: 64 * 1024,
+    numberBufferSize: 1024,
   });
   const ready: JsonRecord[] = [];
   let count = 0;
   let depth = 0;
   let bytesSinceRecord = 0;
+  let held = { values: 0, bytes: 0 };
+  /** By depth, what was held when the latest value there began. */
+  const heldBefore = [held];
   const refuse = (cause: string): ImportError =>
     new ImportError(`Record ${count + 1}: ${cause}`);
 
-  parser.onToken = ({ token }) => {
+  parser.onToken = ({ token, value }) => {
     if (token === TokenType.RIGHT_BRACE || token === TokenType.RIGHT_BRACKET)
       depth -= 1;
-    if (token !== TokenType.LEFT_BRACE && token !== TokenType.LEFT_BRACKET)
-      return;
-    if ((depth += 1) > JSON_LIMITS.depth)
-      throw refuse(`It nests more than ${JSON_LIMITS.depth} levels deep.`);
+    else if (token !== TokenType.COMMA && token !== TokenType.COLON) {
+      heldBefore[depth] = held;
+      held = {
+        values: held.values + 1,
+        bytes: held.bytes + (typeof value === 'string' ? value.length : 0),
+      };
+      if (token === TokenType.LEFT_BRACE || token === TokenType.LEFT_BRACKET)
+        depth += 1;
+    }
+    if (depth > LIMITS.depth)
+      throw refuse(`It nests more than ${LIMITS.depth} levels deep.`);
+    if (held.values > LIMITS.values)
+      throw refuse(
+        `It has more than ${countOf(LIMITS.values, 'value')}, or the file has another layout.`,
+      );
+    if (held.bytes > LIMITS.bytes) throw refuse(TOO_LARGE);
   };
   parser.onValue = ({ value, key, parent, stack }) => {
     // The parser keeps a value that lies inside another wanted one, which would hold a whole bundle in memory.
@@ -54,6 +75,7 @@ export async function* readJsonRecords(
     }
     count += 1;
     bytesSinceRecord = 0;
+    held = heldBefore[depth] ?? held;
     ready.push({
       where: `Record ${count}`,
       path: [...stack.map((outer) => outer.key), key].flatMap((at) => at ?? []),
@@ -76,10 +98,8 @@ export async function* readJsonRecords(
       () => parser.write(chunk),
       'It is not valid JSON in UTF-8. Unzip a compressed file first.',
     );
-    if (bytesSinceRecord > JSON_LIMITS.recordBytes)
-      throw refuse(
-        `It is larger than ${JSON_LIMITS.recordBytes / MEGABYTE} MB, or the file has another layout.`,
-      );
+    // A string that never ends gives no token.
+    if (bytesSinceRecord > LIMITS.bytes) throw refuse(TOO_LARGE);
     yield* ready.splice(0);
   }
   attempt(() => parser.end(), 'The file ends before its JSON does.');

@@ -2,6 +2,9 @@ import Sqlite from 'better-sqlite3';
 
 import type { Importer } from './importer';
 
+/** Ends a batch early when its rows are large, as those with photos are. */
+const MOST_BATCH_CHARACTERS = 4_000_000;
+
 export interface Spooled<Row> {
   where: string;
   row: Row;
@@ -71,11 +74,14 @@ export class Spool<Row extends object> {
       `select place, json from rows order by ${order === 'write' && this.importer.order ? 'sort, ' : ''}rowid`,
     );
     let batch: Spooled<Row>[] = [];
+    let characters = 0;
     for (const { place, json } of rows.iterate()) {
-      if (batch.push({ where: place, row: JSON.parse(json) as Row }) < size)
-        continue;
+      batch.push({ where: place, row: JSON.parse(json) as Row });
+      characters += json.length;
+      if (batch.length < size && characters < MOST_BATCH_CHARACTERS) continue;
       yield batch;
       batch = [];
+      characters = 0;
     }
     if (batch.length > 0) yield batch;
   }

@@ -2,7 +2,7 @@ import { createReadStream } from 'node:fs';
 import { pipeline } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 
-import { CsvError, parse, type Options } from 'csv-parse';
+import { CsvError, parse, type Options, type Parser } from 'csv-parse';
 import { parse as parseAtOnce } from 'csv-parse/sync';
 
 import { Cells, columnKey, Columns } from './cells';
@@ -75,6 +75,20 @@ async function findLayout<Row>(
   );
 }
 
+/** The parser's own limit counts only what is inside cells, so a line of bare separators would fill the memory. */
+async function* chunksOf(file: string, parser: Parser): AsyncGenerator<Buffer> {
+  let records = 0;
+  let bytesInRow = 0;
+  for await (const chunk of createReadStream(file) as AsyncIterable<Buffer>) {
+    if (parser.info.records > records) bytesInRow = 0;
+    records = parser.info.records;
+    // The slack is for UTF-16, quotes and the chunks that the parser has yet to take.
+    if ((bytesInRow += chunk.length) > 4 * LONGEST_ROW)
+      throw new CsvError('CSV_MAX_RECORD_SIZE', 'Too long', parser.options);
+    yield chunk;
+  }
+}
+
 /** Streams a file's records with their row numbers, as a spreadsheet counts them. Blank rows are left out. */
 export async function* readRecords(
   file: string,
@@ -82,7 +96,7 @@ export async function* readRecords(
 ): AsyncGenerator<[rowNumber: number, values: string[]]> {
   const parser = parse({ ...CSV_OPTIONS, ...options });
   // An error in either stream destroys the parser, and so surfaces in the loop below.
-  pipeline(createReadStream(file), parser, () => undefined);
+  pipeline(chunksOf(file, parser), parser, () => undefined);
   let rowNumber = 0;
   try {
     for await (const values of parser as AsyncIterable<string[]>) {

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { unshout } from '@/domain/drugs/description';
 import type { LabelText } from '@/domain/interactions/read-label';
 import { formulaOf, ingredientsIn } from '@/domain/interactions/formula';
+import { countOf } from '@/domain/shared/wording';
 
 import { RecordError } from '../imports/importer';
 
@@ -11,17 +12,30 @@ const LOCAL_ROUTE =
 const LONGEST_NAME = 300;
 const MOST_NAMES = 50;
 const LONGEST_SECTION = 300_000;
+/** Tables come as HTML, so a field may be longer than the section made from it. */
+const LONGEST_FIELD = 2_000_000;
+/** Taking a name apart is quadratic at worst, so far longer ones are not tried. */
+const LONGEST_NAME_READ = 10_000;
 /** A description says what the drug is in its first lines. */
 const OPENING = 600;
 
+const lengthOf = (list: readonly string[]): number =>
+  list.reduce((sum, text) => sum + text.length, 0);
+
 const texts = z
-  .union([z.string().transform((text) => [text]), z.array(z.string())], {
-    error: 'must be text or a list of texts',
-  })
+  .custom<string | string[]>(
+    (value) => [value].flat().every((text) => typeof text === 'string'),
+    'must be text or a list of texts',
+  )
   .nullish()
+  .transform((value) => [value ?? []].flat())
+  .refine(
+    (list) => lengthOf(list) <= LONGEST_FIELD,
+    `must have at most ${countOf(LONGEST_FIELD, 'character')}`,
+  )
   .transform((list) =>
-    (list ?? [])
-      .map((text) => text.replace(/[\s\p{Cc}]+/gu, ' ').trim())
+    list
+      .map((text) => text.replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ').trim())
       .filter(Boolean),
   );
 
@@ -142,6 +156,8 @@ export function labelOf(value: unknown): Label | string {
     about.generic_name.at(-1) ??
     (about.substance_name.join(', ') || about.brand_name[0]);
   if (!generic) return 'no drug name';
+  if (lengthOf([generic, ...about.substance_name]) > LONGEST_NAME_READ)
+    return 'too many ingredients to name';
   const substances = about.substance_name.flatMap(ingredientsIn);
   const ingredients =
     substances.length > 0 ? substances : ingredientsIn(generic);
