@@ -7,6 +7,7 @@ import {
 } from '@/domain/back-office/contracts';
 
 import type { Feature } from '../feature';
+import { idempotencyKeyOf } from '../orders/idempotency';
 import { moveOrder } from '../orders/move-order';
 import { answerNewRxRequest } from '../prescriptions/new-rx-requests';
 import { answerRenewal } from '../prescriptions/renewals';
@@ -20,8 +21,14 @@ export const backOffice: Feature = {
     api.handle(readWaitingWork, ({ caller, query }) =>
       waitingWork(services, actorOf(caller), query.status),
     );
-    api.handle(moveOrderAsOperator, ({ caller, params, body }) =>
-      moveOrder(services, actorOf(caller), params.orderNumber, body),
+    api.handle(moveOrderAsOperator, ({ caller, params, body, request }) =>
+      moveOrder(
+        services,
+        actorOf(caller),
+        params.orderNumber,
+        body,
+        idempotencyKeyOf(request),
+      ),
     );
     api.handle(answerRenewalAsOperator, async ({ caller, body }) => ({
       newRxNumber: await answerRenewal(services, actorOf(caller), body),

@@ -13,6 +13,7 @@ import {
   type Change,
 } from './change-order';
 import { dispense } from './dispense';
+import { onlyOnce } from './idempotency';
 import { afterHold } from './member-actions';
 import { giveRefillsBack } from './refill-claims';
 import { loadOrder, type StoredOrder } from './stored-orders';
@@ -85,12 +86,16 @@ async function carryOut(
   }
 }
 
-/** The back office's move, from an operator route or the command line. */
+/**
+ * The back office's move, from an operator route or the command line. A repeat under the same `key` moves nothing and
+ * returns the order as it stands. Without one, repeating the end of one hold could also end the hold that followed it.
+ */
 export async function moveOrder(
   services: Services,
   actor: string,
   orderNumber: string,
   move: OrderMove,
+  key?: string,
 ): Promise<Order> {
   const found = await services.db
     .selectFrom('orders')
@@ -100,8 +105,17 @@ export async function moveOrder(
   if (!found) throw notFound('order');
   return inMemberTurn(services, found.memberId, async (turn) => {
     const stored = await loadOrder(turn.db, found.memberId, found.id);
-    refuseWrongMove(stored.order, move);
-    const change = await carryOut(turn, stored, move);
-    return changeOrder(turn, actor, stored, { note: move.reason, ...change });
+    let { order } = stored;
+    const attempt = { scope: `move:${actor}`, key, request: [found.id, move] };
+    await onlyOnce(turn, attempt, async () => {
+      refuseWrongMove(order, move);
+      const change = await carryOut(turn, stored, move);
+      order = await changeOrder(turn, actor, stored, {
+        note: move.reason,
+        ...change,
+      });
+      return order.id;
+    });
+    return order;
   });
 }

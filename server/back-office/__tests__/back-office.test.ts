@@ -1,7 +1,13 @@
 import { emptyDatabaseUrl } from '@test/server/database';
 import { mailrx } from '@test/server/mailrx';
 import { openBackend } from '@test/server/open-backend';
-import { order, rowsOf, rxOf, SHIPMENT } from '@test/server/ordering';
+import {
+  DANAS_BOTTLE,
+  order,
+  rowsOf,
+  rxOf,
+  SHIPMENT,
+} from '@test/server/ordering';
 
 import { addOperator } from '../operator-tokens';
 
@@ -145,4 +151,29 @@ test("operator routes do the commands' work, under the operator's name", async (
       'work.listed',
     ]),
   );
+});
+
+test('a move repeated under its key does not also end the hold that followed', async () => {
+  const backend = await openBackend();
+  const pat = backend.client({
+    authorization: `Bearer ${await addOperator(backend.services, 'pat')}`,
+  });
+  await backend.db.updateTable('drugs').set({ priorAuth: 1 }).execute();
+  await backend.db.deleteFrom('paymentMethods').execute();
+  const { orderNumber } = (
+    await backend.guest.post('/guest/refill', DANAS_BOTTLE)
+  ).body;
+  const moveTo = async (status) =>
+    (
+      await pat.post(
+        `/operator/orders/${orderNumber}/move`,
+        { status },
+        { 'idempotency-key': 'resume' },
+      )
+    ).body;
+
+  const resumed = await moveTo('received');
+  expect(resumed.hold.kind).toBe('prior_authorization');
+  expect(await moveTo('received')).toEqual(resumed);
+  expect((await moveTo('cancelled')).code).toBe('idempotency_key_reused');
 });

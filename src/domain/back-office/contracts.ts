@@ -65,7 +65,7 @@ export type OrderMove = z.output<typeof orderMoveSchema>;
 export const moveOrderAsOperator = endpoint({
   method: 'POST',
   path: '/operator/orders/:orderNumber/move',
-  summary: 'Move, hold, resume, ship or cancel an order',
+  summary: 'Move, hold, resume, ship or cancel an order. Takes Idempotency-Key',
   access: 'operator',
   params: z.object({ orderNumber: z.string().max(100) }),
   body: orderMoveSchema,
