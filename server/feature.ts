@@ -14,7 +14,8 @@ export type WithServices = (
 export interface Job {
   name: string;
   everyMs: number;
-  run(services: Services): Promise<void>;
+  /** A run that could go on for long ends early once `stopping` is aborted. */
+  run(services: Services, stopping?: AbortSignal): Promise<void>;
 }
 
 /** What one feature folder adds to the server and to the `mailrx` command. */

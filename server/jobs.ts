@@ -15,7 +15,7 @@ export function startJobs(
   const loops = JOBS.map(async (job) => {
     while (!signal.aborted) {
       await job
-        .run(services)
+        .run(services, signal)
         .catch((err: unknown) =>
           log.error({ err, job: job.name }, 'A job failed'),
         );

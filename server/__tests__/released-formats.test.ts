@@ -29,11 +29,23 @@ const WAYS_IN = {
   },
 };
 
-test.each(Object.keys(WAYS_IN))(
-  'format 7, %s, keeps its password, history, orders and card',
-  async (way) => {
+const FIXTURES = [
+  { format: 7, waitingMail: [] },
+  { format: 8, waitingMail: [{ kind: 'password-changed' }] },
+];
+
+test.each(
+  FIXTURES.flatMap((fixture) =>
+    Object.keys(WAYS_IN).map((way) => ({ ...fixture, way })),
+  ),
+)(
+  'format $format, $way, keeps its password, history, orders and card',
+  async ({ format, waitingMail, way }) => {
     const { db, services, signIn } = await WAYS_IN[way](
-      databaseFrom('format-7.sql'),
+      databaseFrom(`format-${format}.sql`),
+    );
+    expect(await db.selectFrom('mailOutbox').select('kind').execute()).toEqual(
+      waitingMail,
     );
     const dana = await signIn('dana');
 

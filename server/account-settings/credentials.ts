@@ -1,8 +1,7 @@
-import type { FastifyBaseLogger } from 'fastify';
-
 import type { Tokens } from '@/domain/accounts/contracts';
 import { MINUTE_MS } from '@/domain/shared/calendar';
 
+import { cancelCodes } from '../accounts/one-time-codes';
 import {
   lockCredentials,
   signOutEverywhere,
@@ -11,7 +10,7 @@ import {
 import { audit } from '../audit/audit-log';
 import type { Db } from '../database/engine';
 import { fieldProblem, type Problem } from '../http/problem';
-import { sendInBackground } from '../mail/mailer';
+import { queueMail } from '../mail/queue';
 import { hashPassword, passwordMatches } from '../security/passwords';
 import { refuseIfLimited, settleAttempt } from '../security/throttle';
 import type { Services } from '../services';
@@ -68,15 +67,18 @@ async function lockUnchanged(
   if (current.passwordHash !== checked.passwordHash) throw wrongPassword();
 }
 
-async function cancelResetCodes(trx: Db, memberId: string): Promise<void> {
-  await trx
-    .deleteFrom('oneTimeCodes')
-    .where('memberId', '=', memberId)
-    .where('purpose', '=', 'reset')
-    .execute();
+/** Queues a warning to the address on file. */
+async function warnOfChange(
+  trx: Db,
+  now: number,
+  memberId: string,
+  kind: 'password-changed' | 'email-changed',
+): Promise<void> {
+  const { email } = await signInDetailsOf(trx, memberId);
+  if (email) await queueMail(trx, now, { memberId, kind, recipient: email });
 }
 
-/** Stores the password, ends every sign-in that the old one started, and starts a new one. */
+/** Stores the password, ends every sign-in that the old one started, warns the member, and starts a new sign-in. */
 export async function replacePassword(
   trx: Db,
   now: number,
@@ -85,7 +87,7 @@ export async function replacePassword(
   method: 'password' | 'reset',
 ): Promise<Tokens> {
   await signOutEverywhere(trx, memberId);
-  await cancelResetCodes(trx, memberId);
+  await cancelCodes(trx, { memberId, purpose: 'reset' });
   await trx
     .updateTable('members')
     .set({ passwordHash })
@@ -98,32 +100,18 @@ export async function replacePassword(
     memberId,
     subject: method,
   });
+  await warnOfChange(trx, now, memberId, 'password-changed');
   return startSession(trx, now, memberId, method);
-}
-
-export function warnOfChange(
-  { mailer }: Services,
-  log: FastifyBaseLogger,
-  to: string | null,
-  what: 'password' | 'email address',
-): void {
-  if (!to) return;
-  sendInBackground(mailer, log, {
-    to,
-    subject: `Your MailRx ${what} was changed`,
-    text: `The ${what} on your MailRx account was just changed.\n\nIf that was not you, call the number on your ID card now.`,
-  });
 }
 
 export async function setPassword(
   services: Services,
-  log: FastifyBaseLogger,
   memberId: string,
   form: { currentPassword: string; password: string },
 ): Promise<Tokens> {
   const before = await checkPassword(services, memberId, form.currentPassword);
   const passwordHash = await hashPassword(form.password);
-  const tokens = await services.db.transaction().execute(async (trx) => {
+  return services.db.transaction().execute(async (trx) => {
     await lockUnchanged(trx, memberId, before);
     return replacePassword(
       trx,
@@ -133,13 +121,10 @@ export async function setPassword(
       'password',
     );
   });
-  warnOfChange(services, log, before.email, 'password');
-  return tokens;
 }
 
 export async function setEmail(
   services: Services,
-  log: FastifyBaseLogger,
   memberId: string,
   { email, currentPassword }: { email: string; currentPassword: string },
 ): Promise<void> {
@@ -147,7 +132,8 @@ export async function setEmail(
   if (email === before.email) return;
   await services.db.transaction().execute(async (trx) => {
     await lockUnchanged(trx, memberId, before);
-    await cancelResetCodes(trx, memberId);
+    await cancelCodes(trx, { memberId, purpose: 'reset' });
+    await warnOfChange(trx, services.now(), memberId, 'email-changed');
     await trx
       .updateTable('members')
       .set({ email })
@@ -160,5 +146,4 @@ export async function setEmail(
       memberId,
     });
   });
-  warnOfChange(services, log, before.email, 'email address');
 }

@@ -23,19 +23,19 @@ export const accountSettings: Feature = {
       );
       return { username, email };
     });
-    api.handle(changeEmail, async ({ caller, body, request }) => {
-      await setEmail(services, request.log, caller.memberId, body);
+    api.handle(changeEmail, async ({ caller, body }) => {
+      await setEmail(services, caller.memberId, body);
       return DONE;
     });
-    api.handle(changePassword, ({ caller, body, request }) =>
-      setPassword(services, request.log, caller.memberId, body),
+    api.handle(changePassword, ({ caller, body }) =>
+      setPassword(services, caller.memberId, body),
     );
     api.handle(requestReset, async ({ body, request }) => {
-      await sendResetCode(services, body.username, request);
+      await sendResetCode(services, body.username, request.ip);
       return DONE;
     });
     api.handle(confirmReset, ({ body, request }) =>
-      resetPassword(services, body, request),
+      resetPassword(services, body, request.ip),
     );
     api.handle(readIdCard, async ({ caller }) => ({
       card: await idCardOf(services.db, caller.ownerId),

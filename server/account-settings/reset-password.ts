@@ -1,16 +1,13 @@
-import type { FastifyRequest } from 'fastify';
-
 import type { Tokens } from '@/domain/accounts/contracts';
 import { DAY_MS, HOUR_MS } from '@/domain/shared/calendar';
 
-import { issueCode, redeemCode, wrongCode } from '../accounts/one-time-codes';
+import { emailCode, redeemCode, wrongCode } from '../accounts/one-time-codes';
 import { lockCredentials } from '../accounts/sessions';
 import type { Db } from '../database/engine';
-import { sendInBackground } from '../mail/mailer';
 import { hashPassword } from '../security/passwords';
 import { settleAttempt } from '../security/throttle';
 import type { Services } from '../services';
-import { replacePassword, signInDetailsOf, warnOfChange } from './credentials';
+import { replacePassword, signInDetailsOf } from './credentials';
 
 /** Counted by the username as typed, so a limit says nothing of whether it exists. */
 function countAttempt(
@@ -51,49 +48,33 @@ async function lockAccount(
 export async function sendResetCode(
   services: Services,
   username: string,
-  { ip, log }: FastifyRequest,
+  ip: string,
 ): Promise<void> {
   await countAttempt(services, 'request', username, ip);
-  const mail = await services.db.transaction().execute(async (trx) => {
+  await services.db.transaction().execute(async (trx) => {
     const account = await lockAccount(trx, username);
-    if (!account?.email) return null;
+    if (!account?.email) return;
     const key = { memberId: account.memberId, purpose: 'reset' } as const;
-    const code = await issueCode(trx, services.now(), key, 'email');
-    return {
-      to: account.email,
-      subject: 'Your MailRx password reset code',
-      text: `Your password reset code is ${code}. It works for 10 minutes.\n\nIf you did not ask for it, your password is unchanged. Share the code with no one.`,
-    };
+    await emailCode(trx, services.now(), key, account.email);
   });
-  if (mail) sendInBackground(services.mailer, log, mail);
 }
 
 export async function resetPassword(
   services: Services,
   form: { username: string; code: string; password: string },
-  { ip, log }: FastifyRequest,
+  ip: string,
 ): Promise<Tokens> {
   await countAttempt(services, 'confirm', form.username, ip);
   const passwordHash = await hashPassword(form.password);
-  const done = await services.db.transaction().execute(async (trx) => {
+  const tokens = await services.db.transaction().execute(async (trx) => {
     const account = await lockAccount(trx, form.username);
     if (!account) return null;
-    const { memberId, email } = account;
+    const key = { memberId: account.memberId, purpose: 'reset' } as const;
     const now = services.now();
-    if (
-      !(await redeemCode(trx, now, { memberId, purpose: 'reset' }, form.code))
-    )
-      return null;
-    const tokens = await replacePassword(
-      trx,
-      now,
-      memberId,
-      passwordHash,
-      'reset',
-    );
-    return { email, tokens };
+    return (await redeemCode(trx, now, key, form.code))
+      ? replacePassword(trx, now, key.memberId, passwordHash, 'reset')
+      : null;
   });
-  if (!done) throw wrongCode();
-  warnOfChange(services, log, done.email, 'password');
-  return done.tokens;
+  if (!tokens) throw wrongCode();
+  return tokens;
 }

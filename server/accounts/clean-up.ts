@@ -4,7 +4,7 @@ import { MINUTE_MS } from '@/domain/shared/calendar';
 import type { Job } from '../feature';
 
 export const expiredCredentialsJob: Job = {
-  name: 'delete expired sign-ins, codes and counters',
+  name: 'delete expired sign-ins, codes, counters and unsent email',
   everyMs: 10 * MINUTE_MS,
   async run({ db, now }) {
     await db
@@ -21,6 +21,7 @@ export const expiredCredentialsJob: Job = {
       'biometricTokens',
       'oneTimeCodes',
       'attempts',
+      'mailOutbox',
     ] as const) {
       await db.deleteFrom(table).where('expiresAt', '<', now()).execute();
     }

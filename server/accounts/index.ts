@@ -1,6 +1,7 @@
 import { normalizeMemberNumber } from '@/domain/accounts/fields';
 
 import type { Feature } from '../feature';
+import { sendMailJob } from '../mail/send-mail';
 import { plansImporter } from '../plans/import-plans';
 import { expiredCredentialsJob } from './clean-up';
 import { membersImporter } from './import-members';
@@ -10,7 +11,7 @@ import { accountRoutes } from './routes';
 export const accounts: Feature = {
   routes: accountRoutes,
   importers: { plans: plansImporter, members: membersImporter },
-  jobs: [expiredCredentialsJob],
+  jobs: [sendMailJob, expiredCredentialsJob],
   commands(program, withServices) {
     program
       .command('member')

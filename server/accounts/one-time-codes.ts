@@ -4,7 +4,9 @@ import { DAY_MS, MINUTE_MS } from '@/domain/shared/calendar';
 
 import type { Db } from '../database/engine';
 import { fieldProblem, type Problem } from '../http/problem';
+import { queueMail, unqueueMail } from '../mail/queue';
 import { digest } from '../security/tokens';
+import { lockCredentials } from './sessions';
 import type { AccountTables } from './tables';
 
 type CodeKey = Pick<AccountTables['oneTimeCodes'], 'memberId' | 'purpose'>;
@@ -53,6 +55,27 @@ export async function issueCode(
   return code;
 }
 
+/** Queues the email that will carry a code, in place of one that still waits. */
+export async function emailCode(
+  trx: Db,
+  now: number,
+  { memberId, purpose }: CodeKey,
+  recipient: string,
+): Promise<void> {
+  await lockCredentials(trx, memberId);
+  await unqueueMail(trx, memberId, purpose);
+  await queueMail(trx, now, { memberId, kind: purpose, recipient });
+}
+
+/** Ends the codes that were issued, and those still to be emailed. Needs `lockCredentials`. */
+export async function cancelCodes(trx: Db, key: CodeKey): Promise<void> {
+  await unqueueMail(trx, key.memberId, key.purpose);
+  await trx
+    .deleteFrom('oneTimeCodes')
+    .where((eb) => eb.and(key))
+    .execute();
+}
+
 /** Spends a try, and the code itself if it is right. Commit the transaction even when this returns false. */
 export async function redeemCode(
   trx: Db,
@@ -60,6 +83,7 @@ export async function redeemCode(
   key: CodeKey,
   code: string,
 ): Promise<boolean> {
+  await lockCredentials(trx, key.memberId);
   const live = await trx
     .updateTable('oneTimeCodes')
     .set((eb) => ({ triesLeft: eb('triesLeft', '-', 1) }))
@@ -69,9 +93,6 @@ export async function redeemCode(
     .returning('hash')
     .execute();
   if (!live.some(({ hash }) => hash === hashOf(key, code))) return false;
-  await trx
-    .deleteFrom('oneTimeCodes')
-    .where((eb) => eb.and(key))
-    .execute();
+  await cancelCodes(trx, key);
   return true;
 }

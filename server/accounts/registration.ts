@@ -1,5 +1,3 @@
-import type { FastifyRequest } from 'fastify';
-
 import type { Registration, Tokens } from '@/domain/accounts/contracts';
 import { HOUR_MS, isAdult } from '@/domain/shared/calendar';
 import { foldText } from '@/domain/shared/wording';
@@ -7,11 +5,10 @@ import { foldText } from '@/domain/shared/wording';
 import { audit, COMMAND_LINE_ACTOR } from '../audit/audit-log';
 import { takeTurns, type Db } from '../database/engine';
 import { fieldProblem, Problem } from '../http/problem';
-import { sendInBackground } from '../mail/mailer';
 import { hashPassword } from '../security/passwords';
 import { settleAttempt } from '../security/throttle';
 import type { Services } from '../services';
-import { issueCode, redeemCode, wrongCode } from './one-time-codes';
+import { emailCode, issueCode, redeemCode, wrongCode } from './one-time-codes';
 import { findOnRoster, type RosterEntry } from './roster';
 import { startSession } from './sessions';
 
@@ -69,23 +66,17 @@ function countAttempt(
 export async function startRegistration(
   services: Services,
   form: Registration,
-  { ip, log }: FastifyRequest,
+  ip: string,
 ): Promise<void> {
   await countAttempt(services, 'start', form, ip);
   await refuseTakenUsername(services.db, form.username);
   const member = await claimableMember(services, form);
-  if (!member?.rosterEmail) return;
-  const code = await issueCode(
-    services.db,
-    services.now(),
-    { memberId: member.id, purpose: 'register' },
-    'email',
-  );
-  sendInBackground(services.mailer, log, {
-    to: member.rosterEmail,
-    subject: 'Your MailRx registration code',
-    text: `Your registration code is ${code}. It works for 10 minutes.\n\nIf you did not ask for it, ignore this email and share the code with no one.`,
-  });
+  const recipient = member?.rosterEmail;
+  if (!recipient) return;
+  const key = { memberId: member.id, purpose: 'register' } as const;
+  await services.db
+    .transaction()
+    .execute((trx) => emailCode(trx, services.now(), key, recipient));
 }
 
 export async function finishRegistration(

@@ -28,7 +28,7 @@ export function accountRoutes(api: Api, services: Services): void {
   api.handle(register, async ({ body, request, reply }) => {
     if (body.code)
       return finishRegistration(services, body, body.code, request.ip);
-    await startRegistration(services, body, request);
+    await startRegistration(services, body, request.ip);
     reply.code(202);
     return DONE;
   });

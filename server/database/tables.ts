@@ -5,6 +5,7 @@ import type { DrugTables } from '../drugs/tables';
 import type { FamilyTables } from '../family/tables';
 import type { HistoryTables } from '../history/tables';
 import type { LabelTables } from '../interactions/tables';
+import type { MailTables } from '../mail/tables';
 import type { OrderTables } from '../orders/tables';
 import type { PharmacyTables } from '../pharmacies/tables';
 import type { PillTables } from '../pills/tables';
@@ -22,6 +23,7 @@ export interface Tables
     FamilyTables,
     HistoryTables,
     LabelTables,
+    MailTables,
     OrderTables,
     PharmacyTables,
     PillTables,

@@ -1,4 +1,3 @@
-import type { FastifyBaseLogger } from 'fastify';
 import { createTransport } from 'nodemailer';
 
 import type { Settings } from '../settings';
@@ -11,6 +10,14 @@ export interface Mail {
 
 export type Mailer = (mail: Mail) => Promise<void>;
 
+/** The library waits for up to 10 minutes, which would hold up other email and a shutdown. */
+const TIMEOUTS = {
+  dnsTimeout: 10_000,
+  connectionTimeout: 10_000,
+  greetingTimeout: 10_000,
+  socketTimeout: 20_000,
+};
+
 export function smtpMailer({ SMTP_URL, MAIL_FROM }: Settings): Mailer {
   if (!SMTP_URL)
     return () =>
@@ -19,19 +26,17 @@ export function smtpMailer({ SMTP_URL, MAIL_FROM }: Settings): Mailer {
           code: 'SMTP_URL_UNSET',
         }),
       );
-  const transport = createTransport(SMTP_URL);
+  const transport = createTransport({ url: SMTP_URL, ...TIMEOUTS });
   return async (mail) => {
     await transport.sendMail({ ...mail, from: MAIL_FROM });
   };
 }
 
-/** Does not wait, so neither the time a reply takes nor a mail failure shows whether anyone matched. */
-export function sendInBackground(
-  mailer: Mailer,
-  log: FastifyBaseLogger,
-  mail: Mail,
-): void {
-  mailer(mail).catch((err: unknown) =>
-    log.error({ err }, 'An email could not be sent'),
-  );
+/** Whether the mail server refused the address for good. Any other failure may pass. */
+export function isUndeliverable(error: unknown): boolean {
+  const { command, responseCode = 0 } = Object(error) as {
+    command?: string;
+    responseCode?: number;
+  };
+  return command === 'RCPT TO' && responseCode >= 500;
 }

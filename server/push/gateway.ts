@@ -1,15 +1,11 @@
 import { PUSH_WORDING, type PushPlatform } from '@/domain/push/contracts';
-import { HOUR_MS } from '@/domain/shared/calendar';
 
 import type { Db } from '../database/engine';
 import type { Job } from '../feature';
+import { drainOutbox, nextTry } from '../outbox';
 import type { Services } from '../services';
 
-const BATCH = 20;
 const TIMEOUT_MS = 10_000;
-
-/** Longer than the timeout, so that no process retries a message that another is still sending. */
-export const FIRST_RETRY_MS = 30_000;
 
 interface Delivery {
   messageId: string;
@@ -21,7 +17,11 @@ interface Delivery {
   platform: PushPlatform;
 }
 
-function dueDeliveries(db: Db, now: number): Promise<Delivery[]> {
+function dueDeliveries(
+  db: Db,
+  now: number,
+  limit: number,
+): Promise<Delivery[]> {
   return db
     .selectFrom('pushDeliveries')
     .innerJoin('pushMessages as message', 'message.id', 'messageId')
@@ -30,19 +30,17 @@ function dueDeliveries(db: Db, now: number): Promise<Delivery[]> {
     .select(['message.orderId', 'message.memberId as profileId'])
     .where('nextAttemptAt', '<=', now)
     .orderBy('nextAttemptAt')
-    .limit(BATCH)
+    .limit(limit)
     .execute();
 }
 
-/** Books the next try before making this one. Only one process wins it, and one that dies loses nothing. */
 async function claim(
   { db, now }: Services,
   { messageId, tokenId, attempts }: Delivery,
 ): Promise<boolean> {
-  const waitMs = Math.min(FIRST_RETRY_MS * 2 ** attempts, HOUR_MS);
   const { numUpdatedRows } = await db
     .updateTable('pushDeliveries')
-    .set({ attempts: attempts + 1, nextAttemptAt: now() + waitMs })
+    .set(nextTry(attempts, now()))
     .where((eb) => eb.and({ messageId, tokenId, attempts }))
     .executeTakeFirstOrThrow();
   return numUpdatedRows > 0;
@@ -90,18 +88,13 @@ async function deliver(
 export const pushGatewayJob: Job = {
   name: 'send push messages',
   everyMs: 1000,
-  async run(services) {
+  async run(services, stopping) {
     const url = services.settings.PUSH_GATEWAY_URL;
     if (!url) return;
-    for (let more = true; more;) {
-      const due = await dueDeliveries(services.db, services.now());
-      const outcomes = await Promise.allSettled(
-        due.map((delivery) => deliver(services, url, delivery)),
-      );
-      // The failure is logged, and a gateway in trouble rests until the next run.
-      for (const outcome of outcomes)
-        if (outcome.status === 'rejected') throw outcome.reason;
-      more = due.length === BATCH;
-    }
+    await drainOutbox(
+      (limit) => dueDeliveries(services.db, services.now(), limit),
+      (delivery) => deliver(services, url, delivery),
+      stopping,
+    );
   },
 };

@@ -3,6 +3,7 @@ import { seedDemo } from '../../server/demo/seed-demo';
 import { IMPORTERS } from '../../server/features';
 import { buildServer } from '../../server/http/build-server';
 import { runImport } from '../../server/imports/run-import';
+import { sendMailJob } from '../../server/mail/send-mail';
 import { openServices } from '../../server/services';
 import { readSettings } from '../../server/settings';
 import { afterThisTest } from '../clean-up';
@@ -79,7 +80,11 @@ export async function openBackend({
     services,
     db: services.db,
     server,
-    mail,
+    /** Sends the email that is due, and resolves to all that was collected. */
+    async mail() {
+      await sendMailJob.run(services);
+      return mail;
+    },
     log,
     client,
     guest: client({ 'x-device-id': 'test-device' }),

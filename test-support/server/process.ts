@@ -67,7 +67,15 @@ const commands = {
   fail: (fault) => void faults.push({ times: Infinity, ...fault }),
   heal: () => void (faults = []),
   requests: () => requests,
-  mail: () => backend.mail,
+  async mail() {
+    // A job in hand may have taken an email that it has yet to send.
+    await stopJobs();
+    return backend
+      .mail()
+      .finally(
+        () => (stopJobs = startJobs(backend.services, backend.server.log)),
+      );
+  },
   log: () => backend.log,
   advance: (ms) => backend.advance(ms),
   import: (...args) => backend.import(...args),

@@ -17,7 +17,7 @@ async function open() {
     );
   const mailedCode = async () => {
     await send();
-    return /\d{6}/.exec(backend.mail.at(-1).text)[0];
+    return /\d{6}/.exec((await backend.mail()).at(-1).text)[0];
   };
   return { backend, send, mailedCode };
 }
@@ -33,7 +33,9 @@ test("the code goes to the roster's address, and the reply is the same when no o
     { memberId: 'KID', dob: '2020-01-01', lastName: 'Sample' },
   ])
     expect(await send(miss)).toMatchObject({ status, body });
-  expect(backend.mail.map((mail) => mail.to)).toEqual(['roster@example.com']);
+  expect((await backend.mail()).map((mail) => mail.to)).toEqual([
+    'roster@example.com',
+  ]);
 });
 
 test('a code claims the member once, even when sent twice at once', async () => {

@@ -6,7 +6,8 @@ import { afterThisTest } from '@test/clean-up';
 import { openBackend } from '@test/server/open-backend';
 import { move, order, rowsOf } from '@test/server/ordering';
 
-import { FIRST_RETRY_MS, pushGatewayJob } from '../gateway';
+import { FIRST_RETRY_MS } from '../../outbox';
+import { pushGatewayJob } from '../gateway';
 import { MESSAGE_LIFE_MS, stalePushJob } from '../outbox';
 
 /** A gateway that answers with these statuses, then with 200. */

@@ -1,0 +1,17 @@
+import type { Instant } from '../database/columns';
+
+export type MailKind =
+  'register' | 'reset' | 'password-changed' | 'email-changed';
+
+export interface MailTables {
+  /** An email that the mail server has yet to accept. It holds no text, since a code is stored only as a hash. */
+  mailOutbox: {
+    id: string;
+    memberId: string;
+    kind: MailKind;
+    recipient: string;
+    attempts: number;
+    nextAttemptAt: Instant;
+    expiresAt: Instant;
+  };
+}
