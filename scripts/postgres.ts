@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { execFile, execFileSync } from 'node:child_process';
 import {
   chownSync,
   existsSync,
@@ -9,6 +9,7 @@ import {
 } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
+import { promisify } from 'node:util';
 
 import { findProgram, freePort } from './programs';
 
@@ -17,9 +18,9 @@ const DEBIAN_FOLDER = '/usr/lib/postgresql';
 export interface ThrowawayPostgres {
   url: string;
   /** Stops the server without warning, as a crash would. */
-  crash(): void;
-  start(): void;
-  remove(): void;
+  crash(): Promise<void>;
+  start(): Promise<void>;
+  remove(): Promise<void>;
 }
 
 /** PostgreSQL refuses to run as root. */
@@ -40,22 +41,22 @@ export async function startPostgres(): Promise<ThrowawayPostgres> {
   const initdb = findProgram(['initdb'], debian);
   if (!initdb)
     throw new Error(
-      'PostgreSQL is missing. Install it (apt-get install postgresql), or set TEST_POSTGRES_URL.',
+      'PostgreSQL is missing. Install it (apt-get install postgresql). For tests and benchmarks, TEST_POSTGRES_URL can name a server instead.',
     );
 
   const folder = mkdtempSync(join(tmpdir(), 'mailrx-postgres-'));
   const user = unprivilegedUser();
   if (user) chownSync(folder, user.uid, user.gid);
   const data = join(folder, 'data');
-  const run = (program: string, ...args: string[]): void => {
-    execFileSync(
+  const run = async (program: string, ...args: string[]): Promise<void> => {
+    await promisify(execFile)(
       join(dirname(realpathSync(initdb)), program),
       ['-D', data, ...args],
-      { ...user, cwd: folder, stdio: 'pipe' },
+      { ...user, cwd: folder },
     );
   };
   const port = await freePort();
-  const start = (): void =>
+  const start = (): Promise<void> =>
     run(
       'pg_ctl',
       '-w',
@@ -65,9 +66,10 @@ export async function startPostgres(): Promise<ThrowawayPostgres> {
       `-p ${port} -h 127.0.0.1 -k ${folder}`,
       'start',
     );
-  const crash = (): void => run('pg_ctl', '-w', '-m', 'immediate', 'stop');
+  const crash = (): Promise<void> =>
+    run('pg_ctl', '-w', '-m', 'immediate', 'stop');
 
-  run(
+  await run(
     'initdb',
     '-U',
     'mailrx',
@@ -78,13 +80,13 @@ export async function startPostgres(): Promise<ThrowawayPostgres> {
     '--no-locale',
     '--no-sync',
   );
-  start();
+  await start();
   return {
     url: `postgres://mailrx@127.0.0.1:${port}/postgres`,
     start,
     crash,
-    remove() {
-      if (existsSync(join(data, 'postmaster.pid'))) crash();
+    async remove() {
+      if (existsSync(join(data, 'postmaster.pid'))) await crash();
       rmSync(folder, { recursive: true, force: true });
     },
   };

@@ -13,7 +13,7 @@ async function main(): Promise<void> {
     stdio: 'inherit',
     env: { ...process.env, TEST_POSTGRES_URL: given ?? postgres?.url },
   });
-  postgres?.remove();
+  await postgres?.remove();
   process.exitCode = status ?? 1;
 }
 
