@@ -17,6 +17,10 @@
       #root {
         display: flex;
       }
+      /* A field that takes the focus while a sheet slides in would scroll a frame that only hides its overflow. */
+      #sheet-frame > div {
+        overflow: clip !important;
+      }
       :focus-visible:not(input) {
         outline: 3px solid #285144;
         outline-offset: -1px;

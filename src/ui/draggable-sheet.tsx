@@ -40,7 +40,7 @@ const SHEET_INPUT = {
       : (BottomSheetTextInput as unknown as typeof TextInput),
 };
 
-const SNAP_POINTS = { half: ['60%', '92%'], full: ['92%'] };
+const SNAP_POINTS = { half: ['60%'], full: ['92%'] };
 
 // The library's parts call themselves sliders, which hides their content from screen readers.
 const SheetBackground = (): ReactElement => <View style={styles.background} />;
@@ -66,7 +66,7 @@ export function DraggableSheet({
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.scrim}>
-        <View style={styles.column}>
+        <View id="sheet-frame" style={styles.column}>
           <Pressable
             aria-hidden
             tabIndex={-1}

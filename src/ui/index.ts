@@ -23,6 +23,7 @@ export * from './snackbar';
 export * from './spinner';
 export * from './tag';
 export * from './text-field';
+export * from './text-size';
 export * from './theme';
 export * from './txt';
 export * from './use-bundled-fonts';

@@ -31,9 +31,14 @@ export function InputBox({
 }: InputBoxProps): ReactElement {
   const [focused, setFocused] = useState(false);
   const { Input } = useContext(InputKind);
+  const accent = invalid ? tones.bad.ink : palette.green;
   return (
     <View
-      style={[styles.box, focused && styles.focused, invalid && styles.invalid]}
+      style={[
+        styles.box,
+        (focused || invalid) && { borderColor: accent },
+        focused && { boxShadow: `0 0 0 2px ${accent}` },
+      ]}
     >
       {leading ? <View style={styles.leading}>{leading}</View> : null}
       <Input
@@ -66,11 +71,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: corner.control,
   },
-  focused: {
-    borderColor: palette.green,
-    boxShadow: `0 0 0 2px ${palette.green}`,
-  },
-  invalid: { borderColor: tones.bad.ink },
   leading: { paddingLeft: space.m },
   input: {
     fontFamily,

@@ -4,6 +4,7 @@ import { Icon, type IconName } from './icon';
 import { IconDisc } from './icon-disc';
 import { Column, Row } from './layout';
 import { Panel } from './panel';
+import { textWidth } from './text-size';
 import type { Tone } from './theme';
 import { Txt } from './txt';
 
@@ -25,13 +26,19 @@ export function LinkCard({
 }: LinkCardProps): ReactElement {
   return (
     <Panel onPress={onPress}>
-      <Row gap="m">
+      <Row gap="m" wrap>
         <IconDisc name={icon} tone={tone} />
-        <Column grow>
-          <Txt look="strong">{title}</Txt>
-          {detail ? <Txt look="detail">{detail}</Txt> : null}
-        </Column>
-        <Icon name="chevron-forward" size={20} />
+        {/* Large text moves below the icon, where its words have room. */}
+        <Row
+          gap="m"
+          style={{ flexGrow: 1, flexShrink: 1, flexBasis: textWidth(170) }}
+        >
+          <Column grow>
+            <Txt look="strong">{title}</Txt>
+            {detail ? <Txt look="detail">{detail}</Txt> : null}
+          </Column>
+          <Icon name="chevron-forward" size={20} />
+        </Row>
       </Row>
     </Panel>
   );

@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
   },
   rootBar: { paddingLeft: space.l },
-  title: { flex: 1 },
+  title: { flex: 1, paddingRight: space.s },
   footer: {
     paddingTop: space.m,
     borderTopWidth: 1,

@@ -5,3 +5,5 @@ export function textSize(points: number, mostGrowth?: number): number {
     ? `min(${size}, ${points * mostGrowth}px)`
     : size) as unknown as number;
 }
+
+export const textWidth = textSize;

@@ -33,7 +33,11 @@ function findClippedText() {
       const edges = box.getBoundingClientRect();
       if (overflowX === 'hidden' && text.right > edges.right + 1) cut = true;
       if (/auto|scroll/.test(overflowY)) break;
-      if (overflowY === 'hidden' && text.bottom > edges.bottom + 4) cut = true;
+      if (
+        overflowY === 'hidden' &&
+        (box.scrollTop > 0 || text.bottom > edges.bottom + 4)
+      )
+        cut = true;
     }
     if (cut) clipped.push(textContent);
   }

@@ -28,7 +28,7 @@ function NoFills({ view }: { view: HistoryView }): ReactElement {
         text="Try a longer date range or fewer filters."
       >
         <ActionButton
-          label="Show all time"
+          label="Show all fills"
           kind="secondary"
           onPress={() =>
             view.change({ range: { kind: 'all' }, medicines: [], search: '' })

@@ -4,6 +4,7 @@ import { savedOrders } from '@/infrastructure/orders/saved-orders';
 import { savedPrescriptions } from '@/infrastructure/prescriptions/saved-prescriptions';
 import { Column, Page, Txt } from '@/ui';
 
+import { IdCardLink } from '../navigation/destination-card';
 import { CartCard } from '../orders/cart-links';
 import { UnansweredOrderNotice } from '../orders/unanswered-order-notice';
 import { BiometricOffer } from '../session/biometric-switch';
@@ -43,6 +44,7 @@ export function HomePage(): ReactElement {
           profileId={active.id}
         />
         <CartCard owner={active} />
+        <IdCardLink />
       </Column>
       <BiometricOffer />
       <Txt look="heading">Tools</Txt>

@@ -2,15 +2,15 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { cardSurface, Icon, palette, space, Txt } from '@/ui';
+import { cardSurface, Icon, palette, space, textWidth, Txt } from '@/ui';
 
-import { useDestinations } from '../navigation/destinations';
+import { TOOLS } from '../navigation/destinations';
 
 /** Two tiles to a row on a phone. A tile whose words need more room takes a row of its own. */
 export function ToolTiles(): ReactElement {
   return (
     <View style={styles.grid}>
-      {useDestinations().map(({ href, icon, title }) => (
+      {TOOLS.map(({ href, icon, title }) => (
         <Pressable
           key={title}
           role="button"
@@ -31,7 +31,8 @@ const styles = StyleSheet.create({
   tile: {
     ...cardSurface,
     flexGrow: 1,
-    flexBasis: 160,
+    flexShrink: 1,
+    flexBasis: textWidth(136),
     gap: space.xs,
     paddingHorizontal: space.l,
     paddingVertical: space.m,

@@ -1,27 +1,27 @@
-import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { openWebPage } from '@/infrastructure/device/links';
 import { signOut } from '@/infrastructure/session/lifecycle';
 import { ActionButton, Column, LinkCard, Page, Txt } from '@/ui';
 
-import { useDestinations } from '../navigation/destinations';
+import { DestinationCard, IdCardLink } from '../navigation/destination-card';
+import { TOOLS } from '../navigation/destinations';
 import { useHousehold } from '../session/session-context';
 
 export function MorePage(): ReactElement {
   const { self } = useHousehold();
-  const open = (href: Href) => (): void => router.push(href);
   return (
     <Page title="More" root>
       <Column gap="m">
-        <LinkCard
+        <DestinationCard
+          href="/account"
           icon="person-outline"
           title="Account"
           detail="Profile, addresses, cards and family access"
-          onPress={open('/account')}
         />
-        {useDestinations().map(({ href, ...card }) => (
-          <LinkCard key={card.title} {...card} onPress={open(href)} />
+        <IdCardLink />
+        {TOOLS.map((tool) => (
+          <DestinationCard key={tool.title} {...tool} />
         ))}
         <LinkCard
           icon="open-outline"

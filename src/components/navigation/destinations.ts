@@ -2,8 +2,6 @@ import type { Href } from 'expo-router';
 
 import type { IconName } from '@/ui';
 
-import { useHousehold } from '../session/session-context';
-
 export interface Destination {
   href: Href;
   icon: IconName;
@@ -11,14 +9,15 @@ export interface Destination {
   detail: string;
 }
 
-const ID_CARD: Destination = {
+export const ID_CARD: Destination = {
   href: '/id-card',
   icon: 'card-outline',
   title: 'ID card',
   detail: 'Show it at the pharmacy counter',
 };
 
-const TOOLS: readonly Destination[] = [
+/** What Home and More both lead to. */
+export const TOOLS: readonly Destination[] = [
   {
     href: '/medicines',
     icon: 'list-outline',
@@ -68,8 +67,3 @@ const TOOLS: readonly Destination[] = [
     detail: 'From the medicines’ own labels',
   },
 ];
-
-/** The tools that Home and More both lead to. The ID card is left out when the plan has none. */
-export function useDestinations(): readonly Destination[] {
-  return useHousehold().active.plan.showIdCard ? [...TOOLS, ID_CARD] : TOOLS;
-}

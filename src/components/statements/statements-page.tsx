@@ -69,12 +69,8 @@ export function StatementsPage(): ReactElement {
   const people = usePeople(member);
   const history = useEntries(people);
   const years = [
-    ...new Set([
-      yearOf(today),
-      yearOf(today) - 1,
-      ...yearsOf(history.entries, today),
-    ]),
-  ];
+    ...new Set([yearOf(today) - 1, ...yearsOf(history.entries, today)]),
+  ].sort((a, b) => b - a);
   const filtered = {
     title: 'Prescription history',
     people: view.people,
@@ -86,13 +82,16 @@ export function StatementsPage(): ReactElement {
   return (
     <Page title="Statements">
       <Panel title="A calendar year">
+        <Txt look="strong">Member</Txt>
         <PersonChoice everyone={EVERYONE} value={member} onChange={setMember} />
+        <Txt look="strong">Year</Txt>
         <ChipChoice
           label="Year"
           options={years.map((value) => ({ value, label: String(value) }))}
           value={year}
           onChange={setYear}
         />
+        <Txt look="strong">Purpose</Txt>
         <ChipChoice
           label="Purpose"
           options={BASES}
