@@ -73,7 +73,7 @@ test('Account, addresses and cards', async () => {
   await app.press('Save address');
   await app.see('Something went wrong on our side.');
   await app.snap('address-sheet-failed');
-  await app.press('Save address');
+  await app.press('Retry');
   await app.see('Akron, OH 44301');
   await app.checkScreen('addresses');
   await app.press('Back');

@@ -26,3 +26,24 @@ test('Welcome, Sign In, Register and More', async () => {
       localStorage.length === 1 && !sessionStorage.getItem('mailrx.cache-key'),
   );
 });
+
+test('a screen that cannot be drawn leads back to Home', async () => {
+  const app = await open();
+  await app.signIn('dana');
+  await app.see('2 refills due');
+  // Statements names its files with this, as it draws.
+  await app.page.evaluate(() => {
+    const { replaceAll } = String.prototype;
+    Object.assign(String.prototype, {
+      replaceAll(...args) {
+        if (this.endsWith('tax statement')) throw new TypeError('Broken');
+        return replaceAll.apply(this, args);
+      },
+    });
+  });
+  await app.press('Statements');
+  await app.see('That screen ran into a problem');
+  await app.checkScreen('error');
+  await app.press('Back to Home');
+  await app.see('Hello, Dana');
+});

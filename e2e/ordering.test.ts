@@ -162,4 +162,6 @@ test('a newcomer with no prescriptions mails one in', async () => {
   expect(instructions.url()).toBe(
     `${backend.url}/api/pages/mailing-instructions`,
   );
+  await app.page.goto(instructions.url());
+  await app.checkScreen('mailing-instructions');
 });
