@@ -26,7 +26,14 @@ export class PipelinedAdapter extends PostgresAdapter {
 }
 
 export function postgresDialect(connectionString: string): Dialect {
-  const config = { connectionString, types, connectionTimeoutMillis: 10_000 };
+  const config = {
+    connectionString,
+    types,
+    connectionTimeoutMillis: 10_000,
+    // A host that vanishes closes nothing, so only probes end the wait for its answer.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  };
   const pool = new pg.Pool({ ...config, max: 10 });
   const pipeline = new ReadPipeline(config);
   // A lost connection also fails the query that was using it, which is where it is reported.

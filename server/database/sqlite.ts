@@ -3,9 +3,11 @@ import { setTimeout as pause } from 'node:timers/promises';
 
 import Sqlite from 'better-sqlite3';
 import {
+  CompiledQuery,
   sql,
   SqliteDialect,
   SqliteDriver,
+  type DatabaseConnection,
   type Dialect,
   type Driver,
   type SqliteDatabase,
@@ -26,6 +28,7 @@ function connect(file: string): Sqlite.Database {
   // The WAL default can lose acknowledged commits in a power cut.
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
+  sqlite.pragma('busy_timeout = 0');
   return sqlite;
 }
 
@@ -45,34 +48,43 @@ function cachingStatements(sqlite: Sqlite.Database): SqliteDatabase {
   };
 }
 
+const isBusy = (error: unknown): boolean =>
+  /^SQLITE_BUSY/.test(String(Reflect.get(Object(error), 'code')));
+
 /**
- * Takes the write lock at once: a plain BEGIN fails when another process writes between its read and its write.
- * SQLite's own waiting would block the event loop, and asks too seldom to get in between an import's batches.
+ * Repeats a statement while another process holds the write lock. SQLite's own waiting would block the event loop,
+ * and asks too seldom to get in between an import's batches.
  */
-async function beginImmediate(sqlite: Sqlite.Database): Promise<void> {
-  const deadline = performance.now() + LOCK_WAIT_MS;
-  for (;;) {
-    try {
-      sqlite.exec('pragma busy_timeout = 0; begin immediate');
-      return;
-    } catch (error) {
-      const busy = /^SQLITE_BUSY/.test(
-        String(Reflect.get(Object(error), 'code')),
-      );
-      if (!busy || performance.now() > deadline) throw error;
-    } finally {
-      sqlite.exec(`pragma busy_timeout = ${LOCK_WAIT_MS}`);
-    }
-    await pause(1);
-  }
+function waitingForLock(connection: DatabaseConnection): DatabaseConnection {
+  return {
+    streamQuery: (query, size) => connection.streamQuery(query, size),
+    async executeQuery<Row>(query: CompiledQuery) {
+      let deadline: number | undefined;
+      for (;;) {
+        try {
+          return await connection.executeQuery<Row>(query);
+        } catch (error) {
+          deadline ??= performance.now() + LOCK_WAIT_MS;
+          if (!isBusy(error) || performance.now() > deadline) throw error;
+        }
+        await pause(1);
+      }
+    },
+  };
 }
 
 export function sqliteDialect(file: string): Dialect {
-  const sqlite = connect(file);
-  const config = { database: cachingStatements(sqlite) };
+  const config = { database: cachingStatements(connect(file)) };
   class ImmediateDriver extends SqliteDriver {
-    override beginTransaction(): Promise<void> {
-      return beginImmediate(sqlite);
+    override async acquireConnection(): Promise<DatabaseConnection> {
+      return waitingForLock(await super.acquireConnection());
+    }
+
+    /** Takes the write lock at once: a plain BEGIN fails when another process writes between its read and its write. */
+    override async beginTransaction(
+      connection: DatabaseConnection,
+    ): Promise<void> {
+      await connection.executeQuery(CompiledQuery.raw('begin immediate'));
     }
   }
   return new (class extends SqliteDialect {
