@@ -4,6 +4,9 @@ import type { WithServices } from '../feature';
 import { backUp } from './back-up';
 import { restore } from './restore';
 
+const LEFT_OUT =
+  'A backup holds no sign-ins, one-time codes, or biometric, push or operator tokens.';
+
 export function addBackupCommands(
   program: Command,
   withServices: WithServices,
@@ -14,7 +17,9 @@ export function addBackupCommands(
     .argument('<file>')
     .action((file: string) =>
       withServices(async ({ db }) => {
-        console.log(`Backed up ${await backUp(db, file)} rows to ${file}.`);
+        console.log(
+          `Backed up ${await backUp(db, file)} rows to ${file}.\n${LEFT_OUT}`,
+        );
       }),
     );
 
@@ -25,7 +30,7 @@ export function addBackupCommands(
     .action((file: string) =>
       withServices(async ({ db }) => {
         console.log(
-          `Restored ${await restore(db, file)} rows. Members must sign in again, and operators need new tokens.`,
+          `Restored ${await restore(db, file)} rows.\n${LEFT_OUT} Members must sign in again, which also resumes their order notifications. Operators need new tokens from mailrx operator add.`,
         );
       }),
     );

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { chmod, copyFile, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -45,6 +45,11 @@ async function fill(db: Db, backup: Db): Promise<number> {
 /** Fills an empty database from a backup, wholly or not at all. Returns the number of rows. */
 export async function restore(db: Db, file: string): Promise<number> {
   if (!existsSync(file)) throw new Error(`There is no file ${file}.`);
+  // The latest commits of a database that is served, or whose server was killed, are only in this log.
+  if (statSync(`${file}-wal`, { throwIfNoEntry: false })?.size)
+    throw new Error(
+      `${file} is a database in use, and not a backup. Run mailrx backup on it, and restore that file.`,
+    );
   const folder = await mkdtemp(join(tmpdir(), 'mailrx-restore-'));
   try {
     // Opening a backup from an earlier release upgrades it, so a copy is opened.

@@ -17,6 +17,9 @@ async function backupOf({ settings }) {
   const file = join(tempFolder(), 'mailrx.backup');
   expect(await mailrx(settings, 'backup', file)).toMatchObject({
     code: 0,
+    stdout: expect.stringContaining(
+      'no sign-ins, one-time codes, or biometric, push or operator tokens',
+    ),
     stderr: '',
   });
   return file;
@@ -152,6 +155,16 @@ test('a file that is cut short, empty or of another kind is refused', async () =
     });
   }
   expect((await contentsOf(target.db)).members).toEqual([]);
+});
+
+test('a database in use is refused as a backup, since its file lacks the latest commits', async () => {
+  const DATABASE_URL = join(tempFolder(), 'live.db');
+  await openBackend({ settings: { DATABASE_URL } });
+  const { settings } = await openShared(false);
+  expect(await mailrx(settings, 'restore', DATABASE_URL)).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('Run mailrx backup on it'),
+  });
 });
 
 test('a mistyped DATABASE_URL does not make an empty backup', async () => {
