@@ -68,7 +68,7 @@ export async function bindToken(
   });
 }
 
-/** Unbinds what this sign-in registered, and what earlier ones did on the same device. */
+/** Unbinds what this sign-in registered, and what earlier ones did on the same phone. A browser's other tabs keep theirs. */
 export async function unbindDevice(
   db: Db,
   { memberId, sessionId }: Actor,
@@ -80,7 +80,7 @@ export async function unbindDevice(
     .where((eb) =>
       eb.or([
         eb('sessionId', '=', sessionId),
-        eb('deviceId', '=', deviceId ?? ''),
+        eb('deviceId', '=', deviceId ?? '').and('platform', '!=', 'local'),
       ]),
     )
     .execute();

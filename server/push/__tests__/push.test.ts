@@ -123,6 +123,20 @@ test('the local channel repeats a message until it is received, to its own membe
   expect(await poll(dana, 'tab', [messages[0].id])).toEqual([]);
 });
 
+test("signing out of one tab leaves the browser's other tab its updates", async () => {
+  const backend = await openBackend();
+  const [one, other] = [
+    await backend.signIn('dana'),
+    await backend.signIn('dana'),
+  ];
+  await one.put('/push/token', { token: 'one', platform: 'local' });
+  await other.put('/push/token', { token: 'other', platform: 'local' });
+  await one.post('/auth/logout');
+  expect(await rowsOf(backend, 'pushTokens')).toMatchObject([
+    { token: 'other' },
+  ]);
+});
+
 test('a delegate hears of an order they placed only while they have access', async () => {
   const backend = await openBackend();
   const [dana, ruth] = [
