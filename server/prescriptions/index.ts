@@ -8,6 +8,7 @@ import {
 
 import type { Feature } from '../feature';
 import { idempotencyKeyOf } from '../orders/idempotency';
+import { sendPage } from '../plain-page';
 import { prescriptionsImporter } from './import-prescriptions';
 import { mailingInstructions } from './mailing-instructions';
 import { openCabinet } from './medicine-cabinet';
@@ -39,8 +40,7 @@ export const prescriptions: Feature = {
     api.fastify.get(
       `/api${MAILING_INSTRUCTIONS_PATH}`,
       { schema: { hide: true } },
-      (_request, reply) =>
-        reply.type('text/html; charset=utf-8').send(page.text),
+      (_request, reply) => sendPage(reply, page),
     );
   },
   importers: { prescriptions: prescriptionsImporter },

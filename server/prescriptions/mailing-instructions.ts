@@ -1,4 +1,24 @@
-import { html, type Html } from '@/domain/shared/html';
+import { html } from '@/domain/shared/html';
+
+import type { PlainPage } from '../plain-page';
+
+const STYLE = html`<style>
+  li {
+    margin-bottom: 8px;
+  }
+  address {
+    padding: 16px;
+    border: 2px solid #376b5b;
+    border-radius: 22px;
+    font-style: normal;
+    font-weight: 700;
+    white-space: pre-line;
+  }
+  .blank {
+    padding-top: 16px;
+    border-bottom: 1px solid;
+  }
+</style>`;
 
 const BLANKS = [
   'Member name',
@@ -9,7 +29,7 @@ const BLANKS = [
 ];
 
 /** The member writes their own details in by hand, so the page holds nothing private. */
-export function mailingInstructions(address: string | undefined): Html {
+export function mailingInstructions(address: string | undefined): PlainPage {
   const destination = address
     ? html`<address>${address.replaceAll('|', '\n')}</address>`
     : html`<p>
@@ -18,76 +38,31 @@ export function mailingInstructions(address: string | undefined): Html {
           address.</strong
         >
       </p>`;
-  return html`<!doctype html>
-    <html lang="en">
-      <head>
-        <meta charset="utf-8" />
-        <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <title>Mail us your prescription</title>
-        <style>
-          body {
-            max-width: 640px;
-            margin: auto;
-            padding: 16px 24px;
-            font:
-              18px/1.5 system-ui,
-              sans-serif;
-            color: #24322d;
-            background: #fffdf9;
-          }
-          h1 {
-            line-height: 1.2;
-          }
-          li {
-            margin-bottom: 8px;
-          }
-          address {
-            padding: 16px 24px;
-            border: 2px solid #376b5b;
-            border-radius: 22px;
-            font-style: normal;
-            font-weight: 700;
-            white-space: pre-line;
-          }
-          .blank {
-            padding-top: 16px;
-            border-bottom: 1px solid;
-          }
-          @media print {
-            body {
-              font-size: 12pt;
-              background: none;
-            }
-          }
-        </style>
-      </head>
-      <body>
-        <main>
-          <h1>Mail us your prescription</h1>
-          <ol>
-            <li>
-              Print this page from your browser's menu, or copy the details
-              below onto plain paper.
-            </li>
-            <li>
-              Fill in your details, and write your member ID on the back of the
-              prescription.
-            </li>
-            <li>
-              Mail both to us. We need the signed original, not a copy. Do not
-              send cash or a card number.
-            </li>
-            <li>Your request in the app shows when we have received it.</li>
-          </ol>
-          <p>
-            If you will run out within two weeks, ask your prescriber for a
-            short supply from a local pharmacy.
-          </p>
-          <h2>Send it to</h2>
-          ${destination}
-          <h2>Your details</h2>
-          ${BLANKS.map((label) => html`<p class="blank">${label}</p>`)}
-        </main>
-      </body>
-    </html>`;
+  return {
+    title: 'Mail us your prescription',
+    style: STYLE,
+    body: html`<ol>
+        <li>
+          Print this page from your browser's menu, or copy the details below
+          onto plain paper.
+        </li>
+        <li>
+          Fill in your details, and write your member ID on the back of the
+          prescription.
+        </li>
+        <li>
+          Mail both to us. We need the signed original, not a copy. Do not send
+          cash or a card number.
+        </li>
+        <li>Your request in the app shows when we have received it.</li>
+      </ol>
+      <p>
+        If you will run out within two weeks, ask your prescriber for a short
+        supply from a local pharmacy.
+      </p>
+      <h2>Send it to</h2>
+      ${destination}
+      <h2>Your details</h2>
+      ${BLANKS.map((label) => html`<p class="blank">${label}</p>`)}`,
+  };
 }
