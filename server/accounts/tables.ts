@@ -44,7 +44,8 @@ export interface AccountTables {
     ownerId: string;
     delegateId: string;
     scope: 'view' | 'manage';
-    status: 'pending' | 'active' | 'revoked';
+    /** Until it is accepted, a grant is a row of `familyInvitations`. */
+    status: 'active' | 'revoked';
     createdAt: Instant;
   };
   sessions: { id: string; memberId: string; lastActiveAt: Instant };

@@ -29,8 +29,8 @@ export function cancelAsMember(
         409,
         'too_late_to_cancel',
         order.hold
-          ? 'An order on hold cannot be canceled here. Call member services.'
-          : 'The pharmacy has already filled or is filling this order, so it cannot be canceled.',
+          ? 'An order on hold cannot be cancelled here. Call member services.'
+          : 'The pharmacy has already filled or is filling this order, so it cannot be cancelled.',
       );
     await giveRefillsBack(turn.db, order.id);
     return changeOrder(turn, memberId, stored, { status: 'cancelled' });

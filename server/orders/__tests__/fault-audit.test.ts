@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 
 import { auditOrders } from '../../../bench/faults/audit';
 
-/** A canceled, an open and a shipped order, with the demo's own orders cleared away. */
+/** A cancelled, an open and a shipped order, with the demo's own orders cleared away. */
 async function threeOrders() {
   const backend = await openBackend();
   for (const table of [
@@ -22,8 +22,8 @@ async function threeOrders() {
     ]),
   );
   const dana = await backend.signIn('dana');
-  const canceled = await order(backend, dana, '1234567');
-  const placed = [await move(backend, canceled, 'cancelled')];
+  const cancelled = await order(backend, dana, '1234567');
+  const placed = [await move(backend, cancelled, 'cancelled')];
   placed.push(await order(backend, dana.for(backend.ids.ruth), '5678901'));
   placed.push(
     await move(backend, await order(backend, dana, '1234567'), 'shipped'),

@@ -68,7 +68,7 @@ export const confirmReset = endpoint({
   reply: tokensSchema,
 });
 
-export const idCardSchema = z.object({
+const idCardSchema = z.object({
   memberName: z.string(),
   memberId: z.string(),
   groupNumber: z.string(),

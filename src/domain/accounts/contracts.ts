@@ -96,10 +96,10 @@ export const logInWithBiometrics = endpoint({
   reply: tokensSchema,
 });
 
-export const scopeSchema = z.enum(['self', 'view', 'manage']);
+const scopeSchema = z.enum(['self', 'view', 'manage']);
 export type Scope = z.infer<typeof scopeSchema>;
 
-export const profileSchema = z.object({
+const profileSchema = z.object({
   id: z.uuid(),
   firstName: z.string(),
   lastName: z.string(),

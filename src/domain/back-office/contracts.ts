@@ -20,7 +20,7 @@ const ofMember = {
 
 export const MOST_WAITING_LISTED = 500;
 
-export const waitingWorkSchema = z.object({
+const waitingWorkSchema = z.object({
   orders: z.array(orderSchema.extend(ofMember)),
   renewals: z.array(
     z.object({
@@ -132,7 +132,7 @@ export const chargeQuerySchema = z.object({
 });
 export type ChargeQuery = z.output<typeof chargeQuerySchema>;
 
-export const chargePageSchema = z.object({
+const chargePageSchema = z.object({
   charges: z.array(
     z.object({
       chargedOn: calendarDateSchema,

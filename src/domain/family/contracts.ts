@@ -20,7 +20,7 @@ const relativeSchema = z.object({
 });
 export type Relative = z.infer<typeof relativeSchema>;
 
-export const familySchema = z.object({
+const familySchema = z.object({
   delegates: z
     .array(relativeSchema)
     .describe("Who can see the member's records."),

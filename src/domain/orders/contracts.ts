@@ -96,7 +96,7 @@ const cartSchema = z.object({
 });
 export type Cart = z.output<typeof cartSchema>;
 
-export const quoteSchema = z.object({
+const quoteSchema = z.object({
   items: z.array(
     lineSchema.extend({
       memberCostCents: cents.nullable(),

@@ -16,7 +16,7 @@ export const UNSHIPPED_STATUSES: readonly OrderStatus[] = [
   'on_hold',
 ];
 
-export const IN_PROGRESS_STATUSES: readonly OrderStatus[] = [
+const IN_PROGRESS_STATUSES: readonly OrderStatus[] = [
   ...UNSHIPPED_STATUSES,
   'shipped',
 ];

@@ -4,7 +4,7 @@ import { doneSchema } from '../shared/contracts';
 import { endpoint } from '../shared/endpoint';
 
 /** `local` is the open app, which polls with a random token of its own making. The others go to the push gateway. */
-export const pushPlatformSchema = z.enum(['ios', 'android', 'local']);
+const pushPlatformSchema = z.enum(['ios', 'android', 'local']);
 export type PushPlatform = z.infer<typeof pushPlatformSchema>;
 
 const tokenInput = z.string().min(1).max(1000);

@@ -7,7 +7,7 @@ import { typedText } from '../shared/reading';
 import { readPostalState, readShippingZip } from './addresses';
 import { readCardNumber, readExpiry } from './cards';
 
-export const addressSchema = z.object({
+const addressSchema = z.object({
   id: z.uuid(),
   line1: z.string(),
   line2: z.string().nullable(),
@@ -18,7 +18,7 @@ export const addressSchema = z.object({
 });
 export type Address = z.infer<typeof addressSchema>;
 
-export const cardSchema = z.object({
+const cardSchema = z.object({
   id: z.uuid(),
   providerRef: z.string(),
   brand: z.string(),
@@ -29,7 +29,7 @@ export const cardSchema = z.object({
 });
 export type PaymentMethod = z.infer<typeof cardSchema>;
 
-export const walletSchema = z.object({
+const walletSchema = z.object({
   addresses: z.array(addressSchema),
   cards: z.array(cardSchema),
 });
