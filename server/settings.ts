@@ -2,42 +2,73 @@ import { z } from 'zod';
 
 const optional = z.string().optional();
 
+const webUrl = z.url({
+  protocol: /^https?$/,
+  error: 'must be an http:// or https:// URL',
+});
+
+const addressOrRange = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
+/** A range of `/0` would let any caller choose the address that its attempts count against. */
+const isProxyList = (list: string): boolean =>
+  list
+    .split(',')
+    .map((entry) => entry.trim())
+    .every(
+      (entry) =>
+        addressOrRange.safeParse(entry).success && !entry.endsWith('/0'),
+    );
+
 const settingsSchema = z
   .object({
-    DATABASE_URL: z.string().default('mailrx.db'),
+    DATABASE_URL: z
+      .string()
+      .regex(
+        /^(postgres(ql)?:\/\/|(?!.*:\/\/))/,
+        'must be a file path or a postgres:// URL',
+      )
+      .default('mailrx.db'),
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(8080),
     TLS_CERT_FILE: optional,
     TLS_KEY_FILE: optional,
-    TLS_PROXY: optional,
+    TLS_PROXY: z
+      .string()
+      .refine(
+        isProxyList,
+        "must be the proxy's IP addresses or CIDR ranges, separated by commas",
+      )
+      .optional(),
     SMTP_URL: z
       .url({
         protocol: /^smtps?$/,
         error: 'must be an smtp:// or smtps:// URL',
       })
       .optional(),
-    MAIL_FROM: optional,
+    MAIL_FROM: z
+      .string()
+      .regex(/\S@\S/, 'must hold an email address')
+      .optional(),
     CARD_KEY: z
       .string()
       .regex(/^[0-9a-f]{64}$/i, 'must be 64 hexadecimal digits')
       .optional(),
-    PUSH_GATEWAY_URL: z
-      .url({
-        protocol: /^https?$/,
-        error: 'must be an http:// or https:// URL',
-      })
+    // `fetch` refuses a URL with credentials, so no message would ever be sent.
+    PUSH_GATEWAY_URL: webUrl
+      .refine(
+        (url) => !/^[^/]*\/\/[^/?#]*@/.test(url),
+        'cannot hold a user or password. Use PUSH_GATEWAY_TOKEN',
+      )
       .optional(),
-    PUSH_GATEWAY_TOKEN: optional,
+    PUSH_GATEWAY_TOKEN: z
+      .string()
+      .regex(/^[ -~]+\s*$/, 'must be printable ASCII')
+      .optional(),
     MAILING_ADDRESS: optional,
     PLAN_INFO_URL: z
       .url({ protocol: /^https$/, error: 'must be an https:// URL' })
       .optional(),
-    EXPO_PUBLIC_SENTRY_DSN: z
-      .url({
-        protocol: /^https?$/,
-        error: 'must be an http:// or https:// URL',
-      })
-      .optional(),
+    EXPO_PUBLIC_SENTRY_DSN: webUrl.optional(),
     LOG_LEVEL: z
       .enum(['silent', 'error', 'warn', 'info', 'debug'])
       .default('info'),
@@ -59,7 +90,7 @@ export function readSettings(
 ): Settings {
   const result = settingsSchema.safeParse(
     Object.fromEntries(
-      Object.entries(environment).filter(([, value]) => value),
+      Object.entries(environment).filter(([, value]) => value?.trim()),
     ),
   );
   if (result.success) return result.data;

@@ -1,42 +1,50 @@
-import { execFileSync, spawn } from 'node:child_process';
+import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import http from 'node:http';
 import https from 'node:https';
+import net from 'node:net';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
-import { setTimeout as pause } from 'node:timers/promises';
 import { brotliCompressSync } from 'node:zlib';
 
-import { afterThisTest } from '@test/clean-up';
 import { emptyDatabaseUrl } from '@test/server/database';
 import { tempFolder } from '@test/server/files';
-import { mailrx, MAILRX } from '@test/server/mailrx';
+import { mailrx } from '@test/server/mailrx';
 import { openBackend } from '@test/server/open-backend';
+import { DANAS_BOTTLE, rowsOf } from '@test/server/ordering';
+import { startServer } from '@test/server/start-server';
+import { until } from '@test/server/until';
 
-async function startServer(settings = {}) {
-  const child = spawn(process.execPath, [MAILRX, 'serve', '--port', '0'], {
-    env: {
-      DATABASE_URL: await emptyDatabaseUrl(),
-      LOG_LEVEL: 'silent',
-      ...settings,
-    },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  const exited = once(child, 'exit');
-  afterThisTest(() => {
-    child.kill('SIGKILL');
-    return exited;
-  });
-  const [output] = await once(child.stdout, 'data');
-  return { child, exited, url: /https?:\S+/.exec(String(output))[0] };
-}
+import { DAY_MS } from '@/domain/shared/calendar';
+
+import { readSettings } from '../settings';
+
+test.each([
+  ['DATABASE_URL', { DATABASE_URL: 'postgress://me:secret@127.0.0.1/mailrx' }],
+  ['CARD_KEY', { CARD_KEY: 'secret' }],
+  ['TLS_KEY_FILE', { TLS_CERT_FILE: 'cert.pem' }],
+  ['TLS_PROXY', { TLS_PROXY: 'true' }],
+  ['TLS_PROXY', { TLS_PROXY: '10.0.0.1, 0.0.0.0/0' }],
+  ['MAIL_FROM', { SMTP_URL: 'smtp://127.0.0.1' }],
+  ['MAIL_FROM', { MAIL_FROM: 'MailRx' }],
+  ['PUSH_GATEWAY_URL', { PUSH_GATEWAY_URL: 'https://me:secret@127.0.0.1/' }],
+  ['PUSH_GATEWAY_TOKEN', { PUSH_GATEWAY_TOKEN: 'secret\nsecret' }],
+])('a bad %s is named, and not quoted: %j', (name, settings) => {
+  expect(() => readSettings(settings)).toThrow(`Setting ${name}: `);
+  expect(() => readSettings(settings)).not.toThrow('secret');
+});
+
+test('a blank setting is unset', () => {
+  expect(readSettings({ PORT: ' ', SMTP_URL: '' })).toEqual(readSettings({}));
+});
 
 test.each([
   [{ PORT: 'eighty' }, 'Setting PORT'],
-  [{ CARD_KEY: 'short' }, 'Setting CARD_KEY: must be 64 hexadecimal digits'],
-  [{ TLS_CERT_FILE: 'cert.pem' }, 'Setting TLS_KEY_FILE'],
-  [{ SMTP_URL: 'smtp://127.0.0.1' }, 'Setting MAIL_FROM'],
+  [
+    { TLS_CERT_FILE: 'package.json', TLS_KEY_FILE: 'package.json' },
+    'must be a PEM certificate and its key',
+  ],
   [{ HOST: '192.0.2.1' }, 'Serving on 192.0.2.1 needs TLS'],
 ])(
   'serve refuses %j before it opens the database',
@@ -111,25 +119,108 @@ test('pages carry security headers, and assets are compressed and cacheable', as
   });
 });
 
-test('SIGTERM finishes the request in hand, then exits', async () => {
-  const { child, exited, url } = await startServer();
+/** Sends a sign-in's headers on a connection that stays open. `finish` sends its body and resolves to the reply. */
+async function requestInHand(url) {
   const request = http.request(`${url}/api/auth/login`, {
     method: 'POST',
-    agent: false,
+    agent: new http.Agent({ keepAlive: true }),
     headers: { 'content-type': 'application/json', expect: '100-continue' },
   });
   await once(request, 'continue');
+  return {
+    closed: once(request.socket, 'close'),
+    async finish() {
+      request.end(JSON.stringify({ username: 'nobody', password: 'wrong' }));
+      const [reply] = await once(request, 'response');
+      return JSON.parse(await text(reply));
+    },
+  };
+}
+
+test('SIGTERM, even repeated, finishes the requests in hand, and exits even though clients stay connected', async () => {
+  const { child, exited, url } = await startServer();
+  const silent = net.connect(new URL(url).port, '127.0.0.1');
+  silent.on('error', () => undefined);
+  const requests = [await requestInHand(url), await requestInHand(url)];
 
   child.kill('SIGTERM');
-  const isServing = () =>
+  await until(() =>
     fetch(`${url}/api/health`).then(
-      (reply) => reply.ok,
-      () => false,
-    );
-  while (await isServing()) await pause(20);
-  request.end(JSON.stringify({ username: 'nobody', password: 'wrong' }));
-
-  const [reply] = await once(request, 'response');
-  expect(JSON.parse(await text(reply))).toMatchObject({ status: 401 });
+      (reply) => !reply.ok,
+      () => true,
+    ),
+  );
+  child.kill('SIGTERM');
+  for (const { finish, closed } of requests) {
+    expect(await finish()).toMatchObject({ status: 401 });
+    await closed;
+  }
   expect(await exited).toEqual([0, null]);
+});
+
+test.each([
+  ['a declared proxy', '10.1.2.3', 422],
+  ['anyone else', '192.0.2.9', 429],
+])(
+  'X-Forwarded-For is believed only from a declared proxy: %s',
+  async (_who, remoteAddress, statusOfNextClient) => {
+    const { server } = await openBackend({
+      seed: false,
+      settings: { TLS_PROXY: '::1, 10.0.0.0/8' },
+    });
+    const guessFrom = async (client) =>
+      (
+        await server.inject({
+          method: 'POST',
+          url: '/api/guest/summary',
+          payload: { memberId: 'A1', dob: '1960-05-04' },
+          headers: { 'x-forwarded-for': client },
+          remoteAddress,
+        })
+      ).statusCode;
+    for (let guess = 0; guess < 5; guess++) await guessFrom('198.51.100.1');
+    expect(await guessFrom('198.51.100.1')).toBe(429);
+    expect(await guessFrom('198.51.100.2')).toBe(statusOfNextClient);
+  },
+);
+
+test('serve deletes what has expired, with nothing scheduled', async () => {
+  const DATABASE_URL = await emptyDatabaseUrl({ shared: true });
+  const backend = await openBackend({ settings: { DATABASE_URL } });
+  backend.advance(-31 * DAY_MS);
+  const dana = await backend.signIn('dana');
+  await dana.put('/auth/biometric');
+  await dana.post('/family/invitations', {
+    memberId: 'Z9',
+    dob: '1960-05-04',
+    scope: 'view',
+  });
+  await backend.db
+    .updateTable('prescriptions')
+    .set({ lastFillDate: null })
+    .execute();
+  await dana.post('/guest/refill', DANAS_BOTTLE, { 'idempotency-key': 'key' });
+  await dana.post('/auth/reset/request', { username: 'sam' });
+  await backend.mail();
+  await dana.post('/auth/reset/request', { username: 'dana' });
+  const tables = [
+    'sessions',
+    'sessionTokens',
+    'biometricTokens',
+    'oneTimeCodes',
+    'attempts',
+    'familyInvitations',
+    'idempotencyKeys',
+    'mailOutbox',
+  ];
+  async function tablesWithRows() {
+    const rows = await Promise.all(tables.map((name) => rowsOf(backend, name)));
+    return tables.filter((_, index) => rows[index].length > 0);
+  }
+  expect(await tablesWithRows()).toEqual(tables);
+  const orders = await rowsOf(backend, 'orders');
+
+  await startServer({ DATABASE_URL });
+  await until(async () => (await tablesWithRows()).length === 0);
+  expect(await rowsOf(backend, 'orders')).toEqual(orders);
 });

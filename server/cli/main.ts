@@ -8,7 +8,8 @@ import { FEATURES } from '../features';
 import { openServices } from '../services';
 import { readSettings } from '../settings';
 import { addImportCommand } from './import-command';
-import { refuseUnprotectedHost, serve } from './serve';
+import { serve } from './serve';
+import { checkTls } from './tls';
 
 const withServices: WithServices = async (work) => {
   const services = await openServices(readSettings(process.env));
@@ -46,7 +47,7 @@ program
       ...process.env,
       PORT: port ?? process.env.PORT,
     });
-    refuseUnprotectedHost(settings);
+    checkTls(settings);
     console.log(
       `MailRx is serving at ${await serve(await openServices(settings))}`,
     );

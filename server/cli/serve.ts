@@ -5,26 +5,10 @@ import { fileURLToPath } from 'node:url';
 import { buildServer } from '../http/build-server';
 import { startJobs } from '../jobs';
 import type { Services } from '../services';
-import type { Settings } from '../settings';
+import { shutDown } from './shut-down';
 
 /** The web build sits beside the bundled program. */
 const WEB_ROOT = join(dirname(fileURLToPath(import.meta.url)), 'web');
-
-export function refuseUnprotectedHost({
-  HOST,
-  TLS_CERT_FILE,
-  TLS_PROXY,
-}: Settings): void {
-  if (
-    /^(localhost|::1|127(\.\d+){3})$/.test(HOST) ||
-    TLS_CERT_FILE ||
-    TLS_PROXY
-  )
-    return;
-  throw new Error(
-    `Serving on ${HOST} needs TLS. Set TLS_CERT_FILE and TLS_KEY_FILE, or set TLS_PROXY to the address of the proxy that provides it.`,
-  );
-}
 
 /** Serves until SIGINT or SIGTERM, then finishes the requests in hand. Returns the address. */
 export async function serve(services: Services): Promise<string> {
@@ -36,11 +20,11 @@ export async function serve(services: Services): Promise<string> {
     port: services.settings.PORT,
   });
   const stopJobs = startJobs(services, server.log);
-  async function stop(): Promise<void> {
-    await Promise.all([server.close(), stopJobs()]);
-    await services.db.destroy();
-  }
+  // Under npm a signal can come twice, from the supervisor and passed on, and the second must not cut the first short.
+  let stopping: Promise<never> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM'])
-    process.once(signal, () => void stop());
+    process.on(signal, () => {
+      stopping ??= shutDown(server, stopJobs, () => services.db.destroy());
+    });
   return address;
 }

@@ -10,7 +10,11 @@ export function mailrx(settings, ...args) {
       [MAILRX, ...args],
       { env: { PATH: process.env.PATH, ...settings } },
       (error, stdout, stderr) =>
-        resolve({ code: error?.code ?? 0, stdout, stderr }),
+        resolve({
+          code: error ? (error.code ?? error.signal) : 0,
+          stdout,
+          stderr,
+        }),
     );
   });
 }

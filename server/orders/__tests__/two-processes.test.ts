@@ -1,10 +1,3 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-
-import { afterThisTest } from '@test/clean-up';
-import { emptyDatabaseUrl } from '@test/server/database';
-import { MAILRX } from '@test/server/mailrx';
-import { openBackend } from '@test/server/open-backend';
 import {
   amendRx,
   checkoutOf,
@@ -14,49 +7,11 @@ import {
   rxOf,
   SHIPMENT,
 } from '@test/server/ordering';
+import { twoServers } from '@test/server/two-servers';
 
 import { addOperator } from '../../back-office/operator-tokens';
 
 jest.setTimeout(120_000);
-
-async function startServer(DATABASE_URL) {
-  const child = spawn(process.execPath, [MAILRX, 'serve', '--port', '0'], {
-    env: { DATABASE_URL, LOG_LEVEL: 'silent' },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  const exited = once(child, 'exit');
-  afterThisTest(() => {
-    child.kill('SIGKILL');
-    return exited;
-  });
-  const [output] = await once(child.stdout, 'data');
-  return /http:\S+/.exec(String(output))[0];
-}
-
-async function twoServers() {
-  const DATABASE_URL = await emptyDatabaseUrl({ shared: true });
-  const backend = await openBackend({ settings: { DATABASE_URL } });
-  const urls = await Promise.all([1, 2].map(() => startServer(DATABASE_URL)));
-  const dana = await backend.signIn('dana');
-  async function post(
-    turn,
-    path,
-    body,
-    { token = dana.tokens.accessToken, key = '' } = {},
-  ) {
-    const reply = await fetch(`${urls[turn % 2]}/api${path}`, {
-      method: 'POST',
-      headers: {
-        'content-type': 'application/json',
-        authorization: `Bearer ${token}`,
-        'idempotency-key': key,
-      },
-      body: JSON.stringify(body),
-    });
-    return { status: reply.status, body: await reply.json() };
-  }
-  return { backend, dana, post };
-}
 
 test('50 simultaneous attempts on one prescription make one order, whatever their keys', async () => {
   const { backend, dana, post } = await twoServers();
