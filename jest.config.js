@@ -40,6 +40,7 @@ module.exports = {
   // With an empty cache, the first test of a phone project translates the whole app.
   testTimeout: 240_000,
   globalSetup: '<rootDir>/test-support/bundle-test-server.js',
+  reporters: ['default', '<rootDir>/test-support/acceptance-reporter.js'],
   projects: [
     onNode('server', ['<rootDir>/{server,src/domain}/**/__tests__/*.test.ts']),
     onPhone('ios'),
