@@ -15,7 +15,7 @@ import {
 } from '@test/app/drive-app';
 import { remoteBackend } from '@test/remote-backend';
 
-import { DAY_MS, shiftDays } from '@/domain/shared/calendar';
+import { DAY_MS, formatDate, shiftDays } from '@/domain/shared/calendar';
 
 const backend = remoteBackend();
 
@@ -104,6 +104,56 @@ test('field cases 5 and 8: one medicine under three Rx numbers is one filter, an
   await see('367 fills · $1,835.00 paid');
   await press('Filters');
   expect(screen.getAllByRole('checkbox')).toHaveLength(1);
+});
+
+test('a medicine with hundreds of fills opens its story with only the first rows drawn', async () => {
+  await backend.import(
+    'fills',
+    Array.from({ length: 300 }, (_, n) =>
+      fill(`C${n}`, {
+        fill_date: shiftDays(backend.today, -7 * n),
+        day_supply: 7,
+        member_cost: '',
+      }),
+    ),
+  );
+  await openHistory('noel');
+  await see('53 fills · cost unknown');
+  await press(/^Zolmitriptan/);
+  await press(/This medicine's story/);
+  await see('Noel Newcomer · 300 fills');
+  await see(
+    `Estimated supply until ${formatDate(shiftDays(backend.today, 6))}`,
+  );
+  const rows = screen.getAllByText(/ · Zolmitriptan$/);
+  expect(rows[0]).toHaveTextContent(
+    `${formatDate(backend.today)} · Zolmitriptan`,
+  );
+  expect(rows.length).toBeLessThan(40);
+});
+
+test('medicines are chosen and dropped one by one, and a custom range includes both ends', async () => {
+  const day = (daysAgo) => shiftDays(backend.today, -daysAgo);
+  await backend.import('fills', [
+    fill('A', { fill_date: day(30), member_cost: '1' }),
+    fill('B', { fill_date: day(20), member_cost: '2', drug_name: 'Buspirone' }),
+    fill('C', { fill_date: day(10), member_cost: '4', drug_name: 'Cefdinir' }),
+    fill('D', { fill_date: day(9), member_cost: '8', drug_name: 'Cefdinir' }),
+  ]);
+  await openHistory('noel');
+  await see('4 fills · $15.00 paid');
+  await press('Filters');
+  for (const name of [/^Zolmitriptan/, /^Buspirone/, /^Cefdinir/, /^Buspirone/])
+    await press(name, 'checkbox');
+  await press('Custom', 'radio');
+  await type('From', day(30));
+  await type('To', day(10));
+  await press('Show 2 fills');
+  await see('2 fills · $5.00 paid');
+  await press('Remove Cefdinir');
+  await see('1 fill · $1.00 paid');
+  await press('Clear all');
+  await see('4 fills · $15.00 paid');
 });
 
 test('field case 6: 10,000 fills restart offline within the limits of Android storage, unreadably', async () => {

@@ -2,7 +2,7 @@ import { assert, boolean, integer, property, record } from 'fast-check';
 
 import { shiftDays } from '../../shared/calendar';
 import { quantityInput, readRxNumber } from '../fields';
-import { standingOf } from '../standing';
+import { canStillBeFilled, standingOf } from '../standing';
 
 const TODAY = '2026-03-01';
 const standing = (facts) =>
@@ -106,4 +106,23 @@ test('a quantity may be typed or sent as a number', () => {
       (value) => quantityInput.safeParse(value).success,
     ),
   ).toEqual([]);
+});
+
+test('a prescription can be filled through its last day, and its last refill counts while on order', () => {
+  const can = (more) =>
+    canStillBeFilled(
+      {
+        refillsRemaining: 1,
+        expiresOn: TODAY,
+        successorId: null,
+        openOrder: null,
+        ...more,
+      },
+      TODAY,
+    );
+  expect(can()).toBe(true);
+  expect(can({ expiresOn: shiftDays(TODAY, -1) })).toBe(false);
+  expect(can({ successorId: 'next' })).toBe(false);
+  expect(can({ refillsRemaining: 0 })).toBe(false);
+  expect(can({ refillsRemaining: 0, openOrder: { id: 'order' } })).toBe(true);
 });
