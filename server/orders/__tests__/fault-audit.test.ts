@@ -34,7 +34,7 @@ async function threeOrders() {
     rxNumbers: items.map((item) => item.rxNumber),
     statuses: events.map((event) => event.status),
   }));
-  return { db: backend.db, journal: { refills, orders } };
+  return { db: backend.db, journal: { refills, orders, surprises: [] } };
 }
 
 const DAMAGE = [
