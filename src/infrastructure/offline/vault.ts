@@ -1,8 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 
 import { secretStore } from '../device/secret-store';
+import { cacheStore } from './cache-store';
 import { cipherFor, newKeyHex, type Cipher } from './cipher';
 
 /** `open` deletes entries of any other version, so a release that raises this must migrate them first. */
@@ -36,17 +36,17 @@ function inTurn<T>(work: () => Promise<T>): Promise<T> {
 }
 
 async function removeWhere(doomed: (key: string) => boolean): Promise<void> {
-  const keys = (await AsyncStorage.getAllKeys()).filter(
+  const keys = (await cacheStore.getAllKeys()).filter(
     (key) => key.startsWith(ROOT) && doomed(key),
   );
-  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+  if (keys.length > 0) await cacheStore.multiRemove(keys);
 }
 
 const encode = (json: unknown): Uint8Array =>
   new TextEncoder().encode(JSON.stringify(json));
 
 /**
- * Encrypted JSON documents in AsyncStorage, each owned by one member. A document's chunks are written under a new
+ * Encrypted JSON documents on the device, each owned by one member. A document's chunks are written under a new
  * generation and its manifest last, so a half-written one is never read.
  */
 export class Vault {
@@ -113,7 +113,7 @@ export class Vault {
     return inTurn(async () => {
       const cipher = await this.cipher;
       const { generation, chunks, updatedAt } = await this.readManifest(place);
-      const stored = await AsyncStorage.multiGet(
+      const stored = await cacheStore.multiGet(
         Array.from(
           { length: chunks },
           (_, index) => `${place}${generation}.${index}`,
@@ -150,7 +150,7 @@ export class Vault {
         const cipher = await this.cipher;
         for (let index = 0; index < manifest.chunks; index++) {
           const key = `${place}${manifest.generation}.${index}`;
-          await AsyncStorage.setItem(
+          await cacheStore.setItem(
             key,
             await cipher.seal(
               bytes.slice(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES),
@@ -202,7 +202,7 @@ export class Vault {
   private async readManifest(place: string): Promise<Manifest> {
     const bytes = await (
       await this.cipher
-    ).open((await AsyncStorage.getItem(place)) ?? '', place);
+    ).open((await cacheStore.getItem(place)) ?? '', place);
     return manifestSchema.parse(JSON.parse(new TextDecoder().decode(bytes)));
   }
 
@@ -210,7 +210,7 @@ export class Vault {
     place: string,
     manifest: Manifest,
   ): Promise<void> {
-    await AsyncStorage.setItem(
+    await cacheStore.setItem(
       place,
       await (await this.cipher).seal(encode(manifest), place),
     );

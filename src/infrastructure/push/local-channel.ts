@@ -9,6 +9,7 @@ import { MINUTE_MS } from '@/domain/shared/calendar';
 
 import { call } from '../api/call';
 import { deviceId } from '../device/device-id';
+import { tabId } from '../device/tab';
 import {
   registerWithBackend,
   type PushChannel,
@@ -31,12 +32,10 @@ export class LocalChannel implements PushChannel {
 
   constructor(private readonly accountId: string) {}
 
-  /** The same after a restart, and different for each member who signs in here. */
+  /** The same after a restart, and different for each member who signs in here and for each tab of a browser. */
   async obtainToken(): Promise<PushToken> {
-    return {
-      token: `${await deviceId()}.${this.accountId}`,
-      platform: 'local',
-    };
+    const parts = [await deviceId(), this.accountId, await tabId()];
+    return { token: parts.filter(Boolean).join('.'), platform: 'local' };
   }
 
   async register(token: string, platform: PushPlatform): Promise<void> {
