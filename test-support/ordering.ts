@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 
 const TOKEN = 'token-of-the-test-operator';
 
@@ -28,21 +28,24 @@ export function backOffice(backend) {
   };
 }
 
-/** What the server holds for a demo member, read over the API. */
+/** What the server holds for a demo member, read over the API, with `get` and `post` for other routes. */
 export async function recordsOf(backend, username) {
   const { body } = await backend.api('post', '/auth/login', {
     username,
     password: 'demo1234',
   });
+  const headers = { authorization: `Bearer ${body.accessToken}` };
   const get = async (path) =>
-    (
-      await backend.api('get', path, null, {
-        authorization: `Bearer ${body.accessToken}`,
-      })
-    ).body;
+    (await backend.api('get', path, null, headers)).body;
   const { prescriptions } = await get('/prescriptions');
   const { orders } = await get('/orders');
   return {
+    get,
+    post: (path, sent) =>
+      backend.api('post', path, sent, {
+        ...headers,
+        'idempotency-key': randomUUID(),
+      }),
     orders,
     requests: (await get('/prescription-requests')).requests,
     unshipped: orders.filter(

@@ -6,11 +6,24 @@ import {
   randomUUID,
 } from 'node:crypto';
 
-import { device } from './device';
+import { Platform } from 'react-native';
+
+import { device, failIfBroken } from './device';
 
 const ANDROID_LARGEST_ENTRY = 2 * 1024 * 1024;
 
-export const asyncStorage = {
+const breakable = (part, methods) =>
+  Object.fromEntries(
+    Object.entries(methods).map(([name, method]) => [
+      name,
+      async (...args) => {
+        failIfBroken(part);
+        return method(...args);
+      },
+    ]),
+  );
+
+export const asyncStorage = breakable('storage', {
   async getItem(key) {
     const value = device.storage.get(key) ?? null;
     if (value?.length > ANDROID_LARGEST_ENTRY)
@@ -35,15 +48,14 @@ export const asyncStorage = {
     ),
   multiRemove: async (keys) =>
     keys.forEach((key) => device.storage.delete(key)),
-};
+});
 
 function prompt(kind) {
   device.prompts.push(kind);
   if (device.cancelsPrompts) throw new Error('User canceled the operation');
 }
 
-export const secureStore = {
-  canUseBiometricAuthentication: () => device.fingerprints > 0,
+const keychain = breakable('keychain', {
   async getItemAsync(key) {
     const entry = device.keychain.get(key);
     if (!entry?.gated) return entry?.value ?? null;
@@ -53,7 +65,8 @@ export const secureStore = {
   },
   async setItemAsync(key, value, { requireAuthentication: gated } = {}) {
     if (value.length > 2048) throw new Error('The value is too large');
-    if (gated) prompt('biometric');
+    if (gated && (Platform.OS === 'android' || device.keychain.has(key)))
+      prompt('biometric');
     device.keychain.set(key, {
       value,
       gated,
@@ -61,14 +74,19 @@ export const secureStore = {
     });
   },
   deleteItemAsync: async (key) => void device.keychain.delete(key),
+});
+
+export const secureStore = {
+  ...keychain,
+  canUseBiometricAuthentication: () => device.fingerprints > 0,
 };
 
 export const localAuthentication = {
   SecurityLevel: { NONE: 0, SECRET: 1, BIOMETRIC_STRONG: 3 },
   getEnrolledLevelAsync: async () =>
     device.fingerprints > 0 ? 3 : Number(device.hasPasscode),
-  async authenticateAsync() {
-    device.prompts.push('passcode');
+  async authenticateAsync({ disableDeviceFallback }) {
+    device.prompts.push(disableDeviceFallback ? 'biometric' : 'passcode');
     return { success: device.hasPasscode && !device.cancelsPrompts };
   },
 };

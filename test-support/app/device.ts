@@ -6,6 +6,8 @@ export function resetDevice() {
     storage: new Map(),
     storageLimit: 6 * 1024 * 1024,
     keychain: new Map(),
+    /** Any of `storage`, `keychain` and `files`. Every use of one throws. */
+    broken: new Set(),
     hasPasscode: true,
     /** How many fingerprints are enrolled. Changing it invalidates gated keychain entries. */
     fingerprints: 0,
@@ -22,3 +24,7 @@ export function resetDevice() {
   });
 }
 resetDevice();
+
+export function failIfBroken(part) {
+  if (device.broken.has(part)) throw new Error(`The ${part} cannot be used`);
+}

@@ -1,10 +1,11 @@
 jest.mock('expo-file-system', () => {
-  const { device } = require('./device');
+  const { device, failIfBroken } = require('./device');
   class Entry {
     constructor(...parts) {
       this.uri = parts.map((part) => part.uri ?? part).join('/');
     }
     get exists() {
+      failIfBroken('files');
       return [...device.files.keys()].some((uri) => uri.startsWith(this.uri));
     }
     create() {}

@@ -10,6 +10,8 @@ import { ExpoRoot } from 'expo-router';
 import { createElement } from 'react';
 import { Linking } from 'react-native';
 
+import { Vault } from '@/infrastructure/offline/vault';
+import { rememberAccount } from '@/infrastructure/session/remembered-account';
 import {
   openSession,
   useSessionState,
@@ -62,6 +64,11 @@ export async function type(label, text) {
   fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), text);
 }
 
+/** Types into each field, by its label. */
+export async function fill(fields) {
+  for (const [label, text] of Object.entries(fields)) await type(label, text);
+}
+
 export const openTab = (name) => press(name, 'tab');
 
 const textOf = (node) =>
@@ -88,6 +95,24 @@ export async function signIn(username, password = 'demo1234') {
   await type('Password', password);
   await press('Sign in');
   await screen.findByRole('tab', { name: 'Home' });
+}
+
+/** Starts the app at an address, on a device that has a sign-in and no saved records. */
+export async function launchSignedIn(backend, username, initialUrl) {
+  const { body } = await backend.api('post', '/auth/login', {
+    username,
+    password: 'demo1234',
+  });
+  quitApp();
+  await Vault.destroy();
+  await rememberAccount({
+    accountId: body.profileId,
+    refreshToken: body.refreshToken,
+    unlockWith: 'passcode',
+    biometricsOffered: true,
+  });
+  device.keychain.set('mailrx.last-active', { value: String(Date.now()) });
+  await launchApp(backend, initialUrl);
 }
 
 export function setConnected(isConnected) {

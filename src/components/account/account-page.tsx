@@ -9,6 +9,8 @@ import { ActionButton, Column, Fact, LinkCard, Page, Panel, Txt } from '@/ui';
 import { BiometricSwitch } from '../session/biometric-switch';
 import { useHousehold } from '../session/session-context';
 import { ConnectionNotice } from '../shared/connection-notice';
+import { Loaded } from '../shared/loaded';
+import { useConnected } from '../shared/use-connected';
 import { useAccount } from './use-account';
 
 const SECTIONS = [
@@ -47,7 +49,8 @@ const SECTIONS = [
 /** Always the member's own account, whichever profile the rest of the app is showing. */
 export function AccountPage(): ReactElement {
   const { self } = useHousehold();
-  const { data: account } = useAccount();
+  const account = useAccount();
+  const connected = useConnected();
   return (
     <Page title="Account">
       <ConnectionNotice what="Changing your account" />
@@ -55,11 +58,15 @@ export function AccountPage(): ReactElement {
         <Fact label="Member ID" value={self.memberId} />
         <Fact label="Date of birth" value={formatDate(self.dob)} />
         <Fact label="Plan" value={self.plan.name} />
-        {account && (
-          <>
-            <Fact label="Username" value={account.username} />
-            <Fact label="Email" value={account.email} />
-          </>
+        {(connected || account.data) && (
+          <Loaded what="your username and email" query={account}>
+            {({ username, email }) => (
+              <>
+                <Fact label="Username" value={username} />
+                <Fact label="Email" value={email} />
+              </>
+            )}
+          </Loaded>
         )}
         <Txt look="detail">
           Your name and date of birth come from your health plan. Call the plan

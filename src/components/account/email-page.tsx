@@ -9,10 +9,12 @@ import { FormField } from '../shared/form-field';
 import { RefusalNotice } from '../shared/refusal-notice';
 import { useApiForm } from '../shared/use-api-form';
 import { useConnected } from '../shared/use-connected';
+import { useRetryToast } from '../shared/use-retry-toast';
 import { useAccount } from './use-account';
 
 export function EmailPage(): ReactElement {
   const account = useAccount();
+  useRetryToast("Couldn't load your current email.", account.error);
   const form = useApiForm(
     changeEmail.body,
     { email: '', currentPassword: '' },

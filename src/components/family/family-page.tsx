@@ -4,7 +4,7 @@ import type { Family } from '@/domain/family/contracts';
 import { isAdult } from '@/domain/shared/calendar';
 import { ActionButton, Page, Txt } from '@/ui';
 
-import { Loaded } from '../account/loaded';
+import { Loaded } from '../shared/loaded';
 import { useHousehold } from '../session/session-context';
 import { ConnectionNotice } from '../shared/connection-notice';
 import { useConnected } from '../shared/use-connected';

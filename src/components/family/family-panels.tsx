@@ -15,7 +15,7 @@ import { fullName } from '@/domain/shared/wording';
 import { call } from '@/infrastructure/api/call';
 import { Panel, Row, Tag, Txt } from '@/ui';
 
-import { ChangeButton } from '../account/change-button';
+import { ChangeButton } from '../shared/change-button';
 import { SCOPE_WORDS } from './scope-words';
 import { useReloadFamily } from './use-family';
 

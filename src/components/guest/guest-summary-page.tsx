@@ -11,16 +11,13 @@ import { asGuestAttempt } from '@/infrastructure/guest/attempt-counter';
 import { ActionButton, LinkCard, Page, Txt } from '@/ui';
 
 import { ordersInProgressWords, refillsDueWords } from '../home/count-words';
-import { ConnectionNotice } from '../shared/connection-notice';
 import { FormField } from '../shared/form-field';
 import { useApiForm } from '../shared/use-api-form';
-import { useConnected } from '../shared/use-connected';
-import { GuestRefusal } from './guest-refusal';
+import { GuestForm } from './guest-form';
 
 const TITLE = 'Refills and orders';
 
 export function GuestSummaryPage(): ReactElement {
-  const connected = useConnected();
   const [counts, setCounts] = useState<ReplyOf<typeof readGuestSummary> | null>(
     null,
   );
@@ -61,11 +58,13 @@ export function GuestSummaryPage(): ReactElement {
       </Page>
     );
   return (
-    <Page title={TITLE}>
-      <Txt>
-        See how many refills are due and how many orders are in progress. You
-        don&apos;t need to sign in.
-      </Txt>
+    <GuestForm
+      form={form}
+      title={TITLE}
+      purpose="See how many refills are due and how many orders are in progress."
+      what="Checking"
+      submitLabel="Check"
+    >
       <FormField
         form={form}
         name="memberId"
@@ -74,20 +73,6 @@ export function GuestSummaryPage(): ReactElement {
         hint="On the front of your ID card."
         next="dob"
       />
-      <FormField
-        form={form}
-        name="dob"
-        label="Date of birth"
-        kind="birthDate"
-      />
-      <ConnectionNotice what="Checking" />
-      <GuestRefusal refusal={form.refusal} />
-      <ActionButton
-        label="Check"
-        busy={form.busy}
-        disabled={!connected}
-        onPress={form.submit}
-      />
-    </Page>
+    </GuestForm>
   );
 }

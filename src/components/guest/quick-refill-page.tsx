@@ -14,6 +14,7 @@ import { FormField } from '../shared/form-field';
 import { useAction } from '../shared/use-action';
 import { useApiForm } from '../shared/use-api-form';
 import { useConnected } from '../shared/use-connected';
+import { GuestForm } from './guest-form';
 import { GuestRefusal } from './guest-refusal';
 import { RefillConfirmation } from './refill-confirmation';
 
@@ -60,7 +61,6 @@ function OfferStep({
 }
 
 export function QuickRefillPage(): ReactElement {
-  const connected = useConnected();
   const [step, setStep] = useState<RefillOffer | RefillReceipt | null>(null);
   const form = useApiForm(
     bottleSchema,
@@ -87,8 +87,14 @@ export function QuickRefillPage(): ReactElement {
       />
     );
   return (
-    <Page title="Quick refill">
-      <Txt>Have the bottle at hand. You don&apos;t need to sign in.</Txt>
+    <GuestForm
+      form={form}
+      title="Quick refill"
+      purpose="Have the bottle at hand."
+      dobHint="Of the person named on the label."
+      what="Quick refill"
+      submitLabel="Continue"
+    >
       <FormField
         form={form}
         name="rxNumber"
@@ -97,21 +103,6 @@ export function QuickRefillPage(): ReactElement {
         hint="7 to 12 digits, near the top of the label."
         next="dob"
       />
-      <FormField
-        form={form}
-        name="dob"
-        label="Date of birth"
-        kind="birthDate"
-        hint="Of the person named on the label."
-      />
-      <ConnectionNotice what="Quick refill" />
-      <GuestRefusal refusal={form.refusal} />
-      <ActionButton
-        label="Continue"
-        busy={form.busy}
-        disabled={!connected}
-        onPress={form.submit}
-      />
-    </Page>
+    </GuestForm>
   );
 }

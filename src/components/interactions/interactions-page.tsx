@@ -41,7 +41,7 @@ function Checker({ profileId }: { profileId: string }): ReactElement {
           />
         ))}
       </Panel>
-      {connected && <DrugSearch label="Add a medicine" onPick={add} />}
+      <DrugSearch label="Add a medicine" onPick={add} />
       {connected && count < 2 && (
         <Notice text="Choose at least two medicines. Add any that you buy without a prescription, too." />
       )}

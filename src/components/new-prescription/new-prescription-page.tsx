@@ -10,7 +10,7 @@ import { ActionButton, goBack, Notice, Page } from '@/ui';
 
 import { ProfileSwitcher } from '../home/profile-switcher';
 import { OwnerLine, WhyNotNotice } from '../orders/record-notices';
-import { useDraft } from '../orders/use-draft';
+import { useDraft } from '../shared/use-draft';
 import { useHousehold } from '../session/session-context';
 import { useSavedActions } from '../shared/use-saved';
 import { RequestForm } from './request-form';

@@ -8,7 +8,8 @@ import {
   type NewRxRequest,
 } from '@/domain/prescriptions/contracts';
 import { call } from '@/infrastructure/api/call';
-import { sendOnce, type Draft } from '@/infrastructure/orders/drafts';
+import type { Draft } from '@/infrastructure/offline/draft';
+import { sendOnce } from '@/infrastructure/offline/send-once';
 import {
   savedNewRxRequests,
   unansweredNewRx,
@@ -17,7 +18,7 @@ import {
 import { ActionButton, Column, OptionRow, Txt } from '@/ui';
 
 import { useMayAct, WhyNotNotice } from '../orders/record-notices';
-import { useDraft } from '../orders/use-draft';
+import { useDraft } from '../shared/use-draft';
 import { FormField } from '../shared/form-field';
 import { RefusalNotice } from '../shared/refusal-notice';
 import { useApiForm } from '../shared/use-api-form';

@@ -40,7 +40,7 @@ export function CancelOrderButton({
       <RefusalNotice refusal={cancel.refusal} />
       {memberMayCancel(order.status) && (
         <>
-          <WhyNotNotice owner={owner} what="Canceling" />
+          <WhyNotNotice owner={owner} what="Cancelling" />
           <ActionButton
             label="Cancel order"
             kind="destructive"

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 
 import type { Profile } from '@/domain/accounts/contracts';
 import { mayManage } from '@/domain/accounts/scope';
@@ -54,6 +54,9 @@ function FilledCart({
     'replace',
     () => void checkout.refresh(),
   );
+  const { withdrawRetry } = place;
+  const shown = JSON.stringify(ready);
+  useEffect(withdrawRetry, [withdrawRetry, shown]);
   const refusal =
     place.refusal && stillApplies(place.refusal, cart) ? place.refusal : null;
   return (

@@ -23,7 +23,7 @@ import {
 import { CallButton } from '../shared/call-button';
 import { Freshness } from '../shared/freshness';
 import { CancelOrderButton } from './cancel-order-button';
-import { fillsHref, prescriptionHref } from './links';
+import { fillsHref, prescriptionHref } from '../navigation/links';
 import { OrderTimeline } from './order-timeline';
 import { OrderLine, OrderTotals } from './order-totals';
 import { medicineTitle, ORDER_LOOKS, SPEED_WORDS } from './order-words';

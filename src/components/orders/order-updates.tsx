@@ -24,7 +24,7 @@ import { showSnack } from '@/ui';
 import { useHousehold } from '../session/session-context';
 import { useConnected } from '../shared/use-connected';
 import { useSavedActions, useSavedForEach } from '../shared/use-saved';
-import { orderHref } from './links';
+import { orderHref } from '../navigation/links';
 import { KnownChanges, latestChangeOf } from './order-news';
 
 const REGISTER_AGAIN_MS = 30_000;

@@ -13,7 +13,7 @@ import { useHousehold } from '../session/session-context';
 import { Freshness } from '../shared/freshness';
 import { NotLoaded } from '../shared/not-loaded';
 import { useSaved } from '../shared/use-saved';
-import { cartHref, orderHref } from './links';
+import { cartHref, orderHref } from '../navigation/links';
 import { medicineTitle, ORDER_LOOKS } from './order-words';
 import { NothingYet, useMayAct, WhyNotNotice } from './record-notices';
 import { UnansweredOrderNotice } from './unanswered-order-notice';

@@ -7,7 +7,7 @@ import { call } from '@/infrastructure/api/call';
 import { savedOrders } from '@/infrastructure/orders/saved-orders';
 import { ActionButton, Panel, showSnack } from '@/ui';
 
-import { NotLoaded } from '../shared/not-loaded';
+import { Loaded } from '../shared/loaded';
 import { RefusalNotice } from '../shared/refusal-notice';
 import { useAction } from '../shared/use-action';
 import { useSavedActions } from '../shared/use-saved';
@@ -45,18 +45,9 @@ export function PaymentHold({
   const { chosen } = card;
   return (
     <Panel title={`Choose a card for ${formatCents(order.totalCents)}`}>
-      {wallet.data ? (
-        <CardChooser owner={owner} choice={card} />
-      ) : (
-        <NotLoaded
-          what="cards"
-          state={{
-            error: wallet.error,
-            refreshing: wallet.isFetching,
-            refresh: wallet.refetch,
-          }}
-        />
-      )}
+      <Loaded what="cards" query={wallet}>
+        {() => <CardChooser owner={owner} choice={card} />}
+      </Loaded>
       <RefusalNotice refusal={pay.refusal} />
       {chosen && (
         <ActionButton

@@ -8,9 +8,9 @@ import { ActionButton, Notice, Placeholder, Txt, type IconName } from '@/ui';
 
 import { useHousehold } from '../session/session-context';
 import { ConnectionNotice } from '../shared/connection-notice';
+import type { LoadState } from '../shared/load-state';
 import { NotLoaded } from '../shared/not-loaded';
 import { useConnected } from '../shared/use-connected';
-import type { LoadState } from '../shared/use-saved';
 
 /** Whether the member can order, cancel or request for this person right now. */
 export const useMayAct = (owner: Profile): boolean =>

@@ -5,7 +5,7 @@ import { unansweredOrder } from '@/infrastructure/orders/drafts';
 import { ActionButton, Notice, showSnack } from '@/ui';
 
 import { useMayAct } from './record-notices';
-import { useDraft } from './use-draft';
+import { useDraft } from '../shared/use-draft';
 import { usePlaceOrder } from './use-place-order';
 
 /** Offers to send again an order whose reply was lost. It never sends by itself: the member may have changed their mind. */

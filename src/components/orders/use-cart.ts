@@ -5,7 +5,7 @@ import { savedPrescriptions } from '@/infrastructure/prescriptions/saved-prescri
 import { showSnack } from '@/ui';
 
 import { useSaved } from '../shared/use-saved';
-import { useDraft } from './use-draft';
+import { useDraft } from '../shared/use-draft';
 
 export interface MemberCart {
   /** False until both the cart and the member's prescriptions are read. */

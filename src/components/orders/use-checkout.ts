@@ -12,7 +12,7 @@ import type { Prescription } from '@/domain/prescriptions/contracts';
 import type { Address, PaymentMethod } from '@/domain/wallet/contracts';
 import { call } from '@/infrastructure/api/call';
 
-import type { LoadState } from '../shared/use-saved';
+import { loadStateOf, type LoadState } from '../shared/load-state';
 import { useWallet } from '../wallet/use-wallet';
 import { useCardChoice, useChoice, type Choice } from './wallet-choices';
 
@@ -86,8 +86,6 @@ export function useCheckout(
             expectedTotalCents: quote.totalCents,
           }
         : null,
-    error: priced.error ?? wallet.error,
-    refreshing: priced.isFetching || wallet.isFetching,
-    refresh: () => Promise.all([priced.refetch(), wallet.refetch()]),
+    ...loadStateOf(priced, wallet),
   };
 }

@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
 
 import type { Profile } from '@/domain/accounts/contracts';
 import type { SavedResource } from '@/infrastructure/offline/saved-resource';
@@ -27,5 +28,10 @@ export function useLinkedRecord<Value, Item extends { id: string }>(
     const record = value && itemsOf(value).find((item) => item.id === id);
     return record ? [{ record, owner }] : [];
   });
+  // A link can name a record that is newer than the device's copy.
+  const askIfMissing = useEffectEvent(() => {
+    if (!found && !state.refreshing) void state.refresh();
+  });
+  useEffect(() => askIfMissing(), [id]);
   return { found, state };
 }

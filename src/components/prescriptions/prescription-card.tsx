@@ -5,7 +5,7 @@ import type { Prescription } from '@/domain/prescriptions/contracts';
 import { countOf, dotted } from '@/domain/shared/wording';
 import { Column, Icon, Panel, Row, Tag, Txt } from '@/ui';
 
-import { prescriptionHref } from '../orders/links';
+import { prescriptionHref } from '../navigation/links';
 import { medicineTitle } from '../orders/order-words';
 import { nextStepOf, statusTagOf } from './prescription-words';
 

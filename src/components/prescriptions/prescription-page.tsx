@@ -7,7 +7,7 @@ import { countOf, formatCents } from '@/domain/shared/wording';
 import { savedPrescriptions } from '@/infrastructure/prescriptions/saved-prescriptions';
 import { Column, Fact, LinkCard, Notice, Page, Panel, Tag, Txt } from '@/ui';
 
-import { fillsHref } from '../orders/links';
+import { fillsHref } from '../navigation/links';
 import { medicineTitle } from '../orders/order-words';
 import {
   OwnerLine,

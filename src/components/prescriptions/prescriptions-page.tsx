@@ -1,7 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import type { Prescription } from '@/domain/prescriptions/contracts';
 import { onShelf, SHELVES, type Shelf } from '@/domain/prescriptions/shelves';
 import { savedPrescriptions } from '@/infrastructure/prescriptions/saved-prescriptions';
 import {
@@ -9,7 +8,8 @@ import {
   ChipChoice,
   Column,
   IconButton,
-  Page,
+  LongList,
+  PageFrame,
   Placeholder,
 } from '@/ui';
 
@@ -36,63 +36,35 @@ const FILTERS = [
 
 const setFilter = (show: string): void => router.setParams({ show });
 
-function FilteredList({
-  prescriptions,
-  profileId,
-}: {
-  prescriptions: Prescription[];
-  profileId: string;
-}): ReactElement {
-  const { show } = useLocalSearchParams<{ show?: string }>();
-  const cart = useCart(profileId);
-  const chosen = SHELVES.find((shelf) => shelf === show);
-  const shown = (chosen ? [chosen] : SHELVES).flatMap((shelf) =>
-    onShelf(prescriptions, shelf),
-  );
+function NoneOnShelf({ shelf }: { shelf: Shelf }): ReactElement {
   return (
-    <Column gap="m">
-      <ChipChoice
-        label="Show"
-        options={FILTERS}
-        value={chosen ?? 'all'}
-        onChange={setFilter}
+    <Placeholder
+      icon="funnel-outline"
+      tone="neutral"
+      title={SHELF_WORDS[shelf].none}
+      text="The other prescriptions are under All."
+    >
+      <ActionButton
+        label="Show all"
+        kind="secondary"
+        onPress={() => setFilter('all')}
       />
-      {shown.map((rx) => (
-        <PrescriptionCard
-          key={rx.id}
-          rx={rx}
-          profileId={profileId}
-          inCart={cart.has(rx.id)}
-        />
-      ))}
-      {chosen && shown.length === 0 && (
-        <Placeholder
-          icon="funnel-outline"
-          tone="neutral"
-          title={SHELF_WORDS[chosen].none}
-          text="The other prescriptions are under All."
-        >
-          <ActionButton
-            label="Show all"
-            kind="secondary"
-            onPress={() => setFilter('all')}
-          />
-        </Placeholder>
-      )}
-    </Column>
+    </Placeholder>
   );
 }
 
 export function PrescriptionsPage(): ReactElement {
   const { active } = useHousehold();
+  const { show } = useLocalSearchParams<{ show?: string }>();
   const saved = useSaved(savedPrescriptions, active.id);
-  const inCart = useCart(active.id).items.length;
-  const prescriptions = saved.value?.prescriptions;
+  const cart = useCart(active.id);
+  const inCart = cart.items.length;
+  const all = saved.value?.prescriptions ?? [];
+  const chosen = SHELVES.find((shelf) => shelf === show);
   return (
-    <Page
+    <PageFrame
       title="Prescriptions"
       root
-      onRefresh={saved.refresh}
       actions={
         <IconButton
           icon="add"
@@ -102,17 +74,43 @@ export function PrescriptionsPage(): ReactElement {
       }
       footer={inCart > 0 && <ViewCartButton owner={active} count={inCart} />}
     >
-      <Column gap="xs">
-        <ProfileSwitcher />
-        <Freshness state={saved} />
-        {!prescriptions ? (
-          <NotLoaded what="prescriptions" state={saved} />
-        ) : prescriptions.length === 0 ? (
-          <NothingYet icon="medkit-outline" title="No prescriptions yet" />
-        ) : (
-          <FilteredList prescriptions={prescriptions} profileId={active.id} />
+      <LongList
+        data={(chosen ? [chosen] : SHELVES).flatMap((shelf) =>
+          onShelf(all, shelf),
         )}
-      </Column>
-    </Page>
+        keyExtractor={(rx) => rx.id}
+        renderItem={({ item }) => (
+          <PrescriptionCard
+            rx={item}
+            profileId={active.id}
+            inCart={cart.has(item.id)}
+          />
+        )}
+        onRefresh={saved.refresh}
+        ListHeaderComponent={
+          <Column gap="xs">
+            <ProfileSwitcher />
+            <Freshness state={saved} />
+            {all.length > 0 && (
+              <ChipChoice
+                label="Show"
+                options={FILTERS}
+                value={chosen ?? 'all'}
+                onChange={setFilter}
+              />
+            )}
+          </Column>
+        }
+        ListEmptyComponent={
+          !saved.value ? (
+            <NotLoaded what="prescriptions" state={saved} />
+          ) : chosen && all.length > 0 ? (
+            <NoneOnShelf shelf={chosen} />
+          ) : (
+            <NothingYet icon="medkit-outline" title="No prescriptions yet" />
+          )
+        }
+      />
+    </PageFrame>
   );
 }

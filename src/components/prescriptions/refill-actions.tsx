@@ -6,7 +6,7 @@ import type { Prescription } from '@/domain/prescriptions/contracts';
 import { ActionButton, Notice } from '@/ui';
 
 import { ViewCartButton } from '../orders/cart-links';
-import { cartHref, orderHref, prescriptionHref } from '../orders/links';
+import { cartHref, orderHref, prescriptionHref } from '../navigation/links';
 import { useMayAct } from '../orders/record-notices';
 import { useCart } from '../orders/use-cart';
 import { CallButton } from '../shared/call-button';

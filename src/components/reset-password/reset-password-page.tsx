@@ -7,11 +7,12 @@ import {
 import { PASSWORD_RULE } from '@/domain/accounts/fields';
 import { call } from '@/infrastructure/api/call';
 import { acceptTokens } from '@/infrastructure/session/lifecycle';
-import { ActionButton, Column, Notice, Page, showSnack, Txt } from '@/ui';
+import { ActionButton, Page, Txt } from '@/ui';
 
+import { CodeStep } from '../session/code-step';
+import { useRedeemCode } from '../session/use-redeem-code';
 import { FormField } from '../shared/form-field';
 import { RefusalNotice } from '../shared/refusal-notice';
-import { useAction } from '../shared/use-action';
 import { useApiForm } from '../shared/use-api-form';
 
 function NewPasswordStep({
@@ -21,32 +22,26 @@ function NewPasswordStep({
   username: string;
   onChangeUsername: () => void;
 }): ReactElement {
+  const redeem = useRedeemCode();
   const form = useApiForm(
     confirmReset.body,
     { username, code: '', password: '' },
     async (body) =>
-      acceptTokens(await call(confirmReset, { body }), {
+      acceptTokens(await redeem(body, () => call(confirmReset, { body })), {
         passwordChanged: true,
       }),
   );
-  const resend = useAction(async () => {
-    await call(requestReset, { body: { username } });
-    showSnack('If that username is registered, a new code is on its way.');
-  });
   return (
-    <>
-      <Notice
-        icon="mail-outline"
-        title="Check your email"
-        text={`If ${username} is registered, we sent a code to the email address on that account. It works for 10 minutes.`}
-      />
-      <FormField
-        form={form}
-        name="code"
-        label="One-time code"
-        kind="code"
-        next="password"
-      />
+    <CodeStep
+      form={form}
+      condition={`If ${username} is registered`}
+      address="the email address on that account"
+      next="password"
+      submitLabel="Set password and sign in"
+      sendCode={() => call(requestReset, { body: { username } })}
+      backLabel="Change the username"
+      onBack={onChangeUsername}
+    >
       <FormField
         form={form}
         name="password"
@@ -57,26 +52,7 @@ function NewPasswordStep({
       <Txt look="detail">
         A new password signs you out on every other device.
       </Txt>
-      <RefusalNotice refusal={form.refusal ?? resend.refusal} />
-      <ActionButton
-        label="Set password and sign in"
-        busy={form.busy}
-        onPress={form.submit}
-      />
-      <Column>
-        <ActionButton
-          label="Send a new code"
-          kind="quiet"
-          busy={resend.busy}
-          onPress={resend.run}
-        />
-        <ActionButton
-          label="Change the username"
-          kind="quiet"
-          onPress={onChangeUsername}
-        />
-      </Column>
-    </>
+    </CodeStep>
   );
 }
 

@@ -21,6 +21,7 @@ export function BiometricSwitch(): ReactElement {
   const toggle = useAction(async () => {
     if (on) await turnBiometricsOff();
     else if (await turnBiometricsOn()) showSnack('Biometric sign-in is on.');
+    else showSnack('Biometric sign-in was not turned on.');
   });
   if (!on && !deviceLock.hasBiometrics())
     return (

@@ -5,12 +5,13 @@ import { register, registrationSchema } from '@/domain/accounts/contracts';
 import { oneTimeCodeInput, PASSWORD_RULE } from '@/domain/accounts/fields';
 import { call } from '@/infrastructure/api/call';
 import { acceptTokens } from '@/infrastructure/session/lifecycle';
-import { ActionButton, Column, Notice, Page, showSnack, Txt } from '@/ui';
+import { ActionButton, Page, Txt } from '@/ui';
 
 import { FormField } from '../shared/form-field';
 import { RefusalNotice } from '../shared/refusal-notice';
-import { useAction } from '../shared/use-action';
 import { useApiForm } from '../shared/use-api-form';
+import { CodeStep } from './code-step';
+import { useRedeemCode } from './use-redeem-code';
 
 const detailsSchema = registrationSchema.omit({ code: true });
 type Details = z.input<typeof detailsSchema>;
@@ -25,59 +26,35 @@ const BLANK: Details = {
   password: '',
 };
 
-function CodeStep({
+function FinishStep({
   details,
   onChangeDetails,
 }: {
   details: Details;
   onChangeDetails: () => void;
 }): ReactElement {
+  const redeem = useRedeemCode();
   const form = useApiForm(
     z.object({ code: oneTimeCodeInput }),
     { code: '' },
     async ({ code }) => {
-      const reply = await call(register, { body: { ...details, code } });
+      const reply = await redeem(details, () =>
+        call(register, { body: { ...details, code } }),
+      );
       if ('accessToken' in reply) await acceptTokens(reply);
     },
   );
-  const resend = useAction(async () => {
-    await call(register, { body: details });
-    showSnack('If your details match, a new code is on its way.');
-  });
   return (
-    <>
-      <Notice
-        icon="mail-outline"
-        title="Check your email"
-        text="If your details match a member, we sent a code to the email address your plan has on file. It works for 10 minutes."
-      />
-      <FormField
-        form={form}
-        name="code"
-        label="One-time code"
-        kind="code"
-        hint="No email? Call the number on your ID card to get a code."
-      />
-      <RefusalNotice refusal={form.refusal ?? resend.refusal} />
-      <ActionButton
-        label="Finish registering"
-        busy={form.busy}
-        onPress={form.submit}
-      />
-      <Column>
-        <ActionButton
-          label="Send a new code"
-          kind="quiet"
-          busy={resend.busy}
-          onPress={resend.run}
-        />
-        <ActionButton
-          label="Change my details"
-          kind="quiet"
-          onPress={onChangeDetails}
-        />
-      </Column>
-    </>
+    <CodeStep
+      form={form}
+      condition="If your details match a member"
+      address="the email address your plan has on file"
+      hint="No email? Call the number on your ID card to get a code."
+      submitLabel="Finish registering"
+      sendCode={() => call(register, { body: details })}
+      backLabel="Change my details"
+      onBack={onChangeDetails}
+    />
   );
 }
 
@@ -90,7 +67,7 @@ export function RegisterPage(): ReactElement {
   if (sent) {
     return (
       <Page key="code" title="Register">
-        <CodeStep details={sent} onChangeDetails={() => setSent(null)} />
+        <FinishStep details={sent} onChangeDetails={() => setSent(null)} />
       </Page>
     );
   }

@@ -20,6 +20,7 @@ import {
 } from '@/ui';
 
 import { useOpenSession } from '../session/session-context';
+import { useRetryToast } from './use-retry-toast';
 import type { SavedState } from './use-saved';
 
 /** Says when saved records were last updated, and why if they could not be just now. */
@@ -30,6 +31,7 @@ export function Freshness({
 }): ReactElement | null {
   const online = useOnline();
   const { credentials } = useOpenSession();
+  useRetryToast("Couldn't update your records.", error);
   if (updatedAt === undefined) return null;
   const updated = `Last updated ${formatInstant(updatedAt)}`;
   if (online && !credentials) {

@@ -5,6 +5,7 @@ import type { Endpoint, ReplyOf } from '@/domain/shared/endpoint';
 import { call } from '@/infrastructure/api/call';
 import type { RequestOptions } from '@/infrastructure/api/send';
 
+import { loadStateOf } from './load-state';
 import { NotLoaded } from './not-loaded';
 import { useConnected } from './use-connected';
 
@@ -27,18 +28,11 @@ export function LookUp<E extends Endpoint>({
   children,
 }: LookUpProps<E>): ReactNode {
   const connected = useConnected();
-  const { data, error, isFetching, refetch } = useQuery({
+  const query = useQuery({
     queryKey: ['look-up', contract.path, request],
     queryFn: async () => ({ reply: await call(contract, request) }),
     enabled: connected && !waiting,
   });
-  if (data) return children(data.reply);
-  return (
-    connected && (
-      <NotLoaded
-        what={what}
-        state={{ error, refreshing: isFetching, refresh: refetch }}
-      />
-    )
-  );
+  if (query.data) return children(query.data.reply);
+  return connected && <NotLoaded what={what} state={loadStateOf(query)} />;
 }

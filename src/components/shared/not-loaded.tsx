@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { isFailure, messageOf } from '@/infrastructure/api/api-error';
 import { ActionButton, Placeholder, Spinner } from '@/ui';
 
-import type { LoadState } from './use-saved';
+import type { LoadState } from './load-state';
+import { useRetryToast } from './use-retry-toast';
 
 /** Stands in for something that has no copy to show: it is loading, there is no connection, or it failed. */
 export function NotLoaded({
@@ -13,6 +14,7 @@ export function NotLoaded({
   what: string;
   state: LoadState;
 }): ReactElement {
+  useRetryToast(`Couldn't load ${what}.`, error);
   if (!error) return <Spinner label={`Loading ${what}…`} />;
   const retry = (
     <ActionButton

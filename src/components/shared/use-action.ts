@@ -1,7 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 
-import { ApiError, isFailure, messageOf } from '@/infrastructure/api/api-error';
+import {
+  isFailure,
+  messageOf,
+  type ApiError,
+} from '@/infrastructure/api/api-error';
 import { dismissSnack, showSnack } from '@/ui';
 
 export interface Action<Input> {
@@ -10,6 +14,8 @@ export interface Action<Input> {
   busy: boolean;
   /** The server's reason for saying no to the last run. Show it on the screen. */
   refusal: ApiError | null;
+  /** Takes back the retry toast. Call it when the screen no longer shows what Retry would send. */
+  withdrawRetry(): void;
 }
 
 /** Something the member asks the server to do. A failure that is not a refusal shows the retry toast. */
@@ -18,13 +24,19 @@ export function useAction<Input = void>(
   onRefusal?: (refusal: ApiError) => void,
 ): Action<Input> {
   const running = useRef(false);
+  const hideToast = useRef<() => void>(undefined);
+  const withdrawRetry = useCallback(() => hideToast.current?.(), []);
+  useEffect(() => withdrawRetry, [withdrawRetry]);
   const mutation = useMutation({
     mutationFn: perform,
     onSettled: () => (running.current = false),
     onError(error, input) {
       if (isFailure(error, 'refused')) onRefusal?.(error);
       else if (!isFailure(error, 'signed-out'))
-        showSnack(messageOf(error), { label: 'Retry', run: () => run(input) });
+        hideToast.current = showSnack(messageOf(error), {
+          label: 'Retry',
+          run: () => run(input),
+        });
     },
   });
   function run(input: Input): void {
@@ -36,8 +48,8 @@ export function useAction<Input = void>(
   const { error } = mutation;
   return {
     run,
+    withdrawRetry,
     busy: mutation.isPending,
-    refusal:
-      error instanceof ApiError && error.kind === 'refused' ? error : null,
+    refusal: isFailure(error, 'refused') ? error : null,
   };
 }

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -39,12 +40,17 @@ export function useApiForm<Input extends FieldValues, Output>(
     Object.entries(refusal.problem.fields ?? {}).filter(
       ([field]) => field in defaultValues,
     );
-  const { run, busy, refusal } = useAction(
+  const { run, busy, refusal, withdrawRetry } = useAction(
     ([typed, read]: [Input, Output]) => send(typed, read),
     (refused) => {
       for (const [field, message] of ownFields(refused))
         form.setError(field as Path<Input>, { message }, { shouldFocus: true });
     },
+  );
+  const { subscribe } = form;
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: withdrawRetry }),
+    [subscribe, withdrawRetry],
   );
   return {
     ...form,

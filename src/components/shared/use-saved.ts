@@ -15,13 +15,7 @@ import {
 } from '@/infrastructure/offline/saved-resource';
 
 import { useOpenSession } from '../session/session-context';
-
-export interface LoadState {
-  /** Why the last update failed. A saved copy may still be showing. */
-  error: Error | null;
-  refreshing: boolean;
-  refresh(): Promise<unknown>;
-}
+import { loadStateOf, type LoadState } from './load-state';
 
 export interface SavedState extends LoadState {
   /** When the server last confirmed the oldest copy shown. Undefined until something is loaded. */
@@ -55,9 +49,7 @@ export function useSavedForEach<Value>(
         result.errorUpdatedAt,
       ]),
     ),
-    error: results.find((result) => result.error)?.error ?? null,
-    refreshing: results.some((result) => result.isFetching),
-    refresh: () => Promise.all(results.map((result) => result.refetch())),
+    ...loadStateOf(...results),
     unsaved,
   };
 }

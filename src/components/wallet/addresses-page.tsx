@@ -9,7 +9,7 @@ import {
 import { call } from '@/infrastructure/api/call';
 import { ActionButton, Column, Panel, Placeholder, Row, Tag, Txt } from '@/ui';
 
-import { ChangeButton } from '../account/change-button';
+import { ChangeButton } from '../shared/change-button';
 import { useConnected } from '../shared/use-connected';
 import { AddressSheet } from './address-sheet';
 import { useReloadWallet } from './use-wallet';

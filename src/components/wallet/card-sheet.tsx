@@ -8,7 +8,7 @@ import {
 import { call } from '@/infrastructure/api/call';
 import { ActionButton, Sheet, Txt } from '@/ui';
 
-import { useSheetForm } from '../account/use-sheet-form';
+import { useSheetForm } from '../shared/use-sheet-form';
 import { FormField } from '../shared/form-field';
 import { RefusalNotice } from '../shared/refusal-notice';
 import { useReloadWallet } from './use-wallet';

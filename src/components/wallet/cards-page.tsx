@@ -9,7 +9,7 @@ import {
 import { call } from '@/infrastructure/api/call';
 import { Column, Panel, Placeholder, Row, Tag, Txt } from '@/ui';
 
-import { ChangeButton } from '../account/change-button';
+import { ChangeButton } from '../shared/change-button';
 import { useHousehold } from '../session/session-context';
 import { CardSheet } from './card-sheet';
 import { useReloadWallet } from './use-wallet';

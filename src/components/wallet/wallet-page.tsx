@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { Wallet } from '@/domain/wallet/contracts';
 import { ActionButton, Page } from '@/ui';
 
-import { Loaded } from '../account/loaded';
+import { Loaded } from '../shared/loaded';
 import { useHousehold } from '../session/session-context';
 import { ConnectionNotice } from '../shared/connection-notice';
 import { useConnected } from '../shared/use-connected';

@@ -6,15 +6,22 @@ import {
 import { create } from 'zustand';
 
 /** One bar of signal, or a hotel's sign-in page, is a network that reaches nothing. */
-export const useConnectivity = create(() => ({
+interface Connectivity {
+  network: boolean;
+  serverReachable: boolean;
+}
+
+export const useConnectivity = create<Connectivity>(() => ({
   network: true,
   serverReachable: true,
 }));
 
 export const hasNetwork = (): boolean => useConnectivity.getState().network;
 
-export const useOnline = (): boolean =>
-  useConnectivity((state) => state.network && state.serverReachable);
+export const isOnline = (state: Connectivity): boolean =>
+  state.network && state.serverReachable;
+
+export const useOnline = (): boolean => useConnectivity(isOnline);
 
 export const noteServerReachable = (serverReachable: boolean): void =>
   useConnectivity.setState({ serverReachable });

@@ -1,5 +1,6 @@
 import * as LocalAuthentication from 'expo-local-authentication';
 import * as SecureStore from 'expo-secure-store';
+import { Platform } from 'react-native';
 
 const TOKEN_KEY = 'mailrx.biometric-token';
 
@@ -27,8 +28,18 @@ export const deviceLock = {
   readGatedToken: (): Promise<string | null> =>
     SecureStore.getItemAsync(TOKEN_KEY, GATED),
 
-  writeGatedToken: (token: string): Promise<void> =>
-    SecureStore.setItemAsync(TOKEN_KEY, token, GATED),
+  /** Prompts, and rejects when the member cancels. */
+  async writeGatedToken(token: string): Promise<void> {
+    // Android's keystore prompts for a new entry. The iOS keychain does so only for one that it replaces.
+    if (Platform.OS === 'ios') {
+      const { success } = await LocalAuthentication.authenticateAsync({
+        promptMessage: 'Turn on biometric sign-in',
+        disableDeviceFallback: true,
+      });
+      if (!success) throw new Error('The biometric prompt was not passed.');
+    }
+    await SecureStore.setItemAsync(TOKEN_KEY, token, GATED);
+  },
 
   removeGatedToken: (): Promise<void> =>
     SecureStore.deleteItemAsync(TOKEN_KEY, GATED),

@@ -14,7 +14,11 @@ const ANDROID_READING_TIME_MS = 60_000;
 const MARGINS = { top: 43, right: 43, bottom: 43, left: 43 };
 
 function remove(entry: File | Directory): void {
-  if (entry.exists) entry.delete();
+  try {
+    if (entry.exists) entry.delete();
+  } catch {
+    // The next launch sweeps again. Throwing here would stop this one.
+  }
 }
 
 async function share(

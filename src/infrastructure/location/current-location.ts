@@ -6,6 +6,8 @@ import {
 
 import type { Point } from '@/domain/pharmacies/geography';
 
+import { within } from '../within';
+
 /** Indoors, a phone can wait for a fix without end. */
 const PATIENCE_MS = 15_000;
 
@@ -13,21 +15,16 @@ export type Whereabouts = Point | 'denied' | 'unavailable';
 
 /** Asks for permission if need be, then for one position. It is never stored. */
 export async function currentLocation(): Promise<Whereabouts> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
   try {
     if (!(await requestForegroundPermissionsAsync()).granted) return 'denied';
-    const position = await Promise.race([
+    const position = await within(
+      PATIENCE_MS,
       getCurrentPositionAsync({ accuracy: Accuracy.Balanced }),
-      new Promise<null>((resolve) => {
-        timer = setTimeout(() => resolve(null), PATIENCE_MS);
-      }),
-    ]);
+    );
     return position
       ? { lat: position.coords.latitude, lng: position.coords.longitude }
       : 'unavailable';
   } catch {
     return 'unavailable';
-  } finally {
-    clearTimeout(timer);
   }
 }

@@ -1,5 +1,7 @@
 // Keeps the web app's own files, so that it reloads with no connection. It never sees or stores a reply from /api.
 // The build bundles this file by itself and fills in the two constants.
+import { within } from '../within';
+
 declare const SHELL_FILES: string[];
 declare const SHELL_VERSION: string;
 
@@ -50,13 +52,7 @@ async function keptFile(path: string, request: Request): Promise<Response> {
 }
 
 async function page(request: Request): Promise<Response> {
-  const patience = new Promise<null>((resolve) =>
-    setTimeout(resolve, PATIENCE_MS, null),
-  );
-  const response = await Promise.race([
-    fetch(request).catch(() => null),
-    patience,
-  ]);
+  const response = await within(PATIENCE_MS, fetch(request)).catch(() => null);
   return response && response.status < 500 ? response : keptFile(PAGE, request);
 }
 
@@ -68,5 +64,3 @@ worker.addEventListener('fetch', (event) => {
   else if (SHELL_FILES.includes(pathname))
     event.respondWith(keptFile(pathname, request));
 });
-
-export {};

@@ -5,8 +5,9 @@ import {
   readNewRxRequests,
 } from '@/domain/prescriptions/contracts';
 
+import type { DraftKind } from '../offline/draft';
 import { savedReply } from '../offline/saved-resource';
-import { unansweredKind, type DraftKind } from '../orders/drafts';
+import { unansweredKind } from '../offline/send-once';
 
 export type NewRxAsTyped = z.input<typeof newRxInputSchema>;
 

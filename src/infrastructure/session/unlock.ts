@@ -7,6 +7,7 @@ import {
 import { isUnauthorized } from '../api/api-error';
 import { call } from '../api/call';
 import { deviceLock } from '../device/device-lock';
+import { within } from '../within';
 import { closeSession, openAccount, updateAccount } from './lifecycle';
 import { useSessionState } from './session-state';
 
@@ -32,16 +33,10 @@ export async function unlockWithBiometrics(): Promise<void> {
   if (biometricToken === undefined) return;
   if (biometricToken === null) return dropEnrollment('biometrics-changed');
 
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const patience = new Promise<null>(
-    (resolve) => (timer = setTimeout(resolve, UNLOCK_PATIENCE_MS, null)),
-  );
   const attempt = call(logInWithBiometrics, { body: { biometricToken } }).catch(
     (error: unknown) => (isUnauthorized(error) ? ('refused' as const) : null),
   );
-  const outcome = await Promise.race([attempt, patience]).finally(() =>
-    clearTimeout(timer),
-  );
+  const outcome = await within(UNLOCK_PATIENCE_MS, attempt);
   // Someone may have signed in with a password while the prompt was up.
   if (useSessionState.getState().account !== account) return;
   return outcome === 'refused'
@@ -58,7 +53,7 @@ export async function unlockWithPasscode(): Promise<void> {
     await openAccount(account, null);
 }
 
-/** False when the member cancels the prompt. */
+/** False when the member cancels the prompt, or the phone cannot store the token. */
 export async function turnBiometricsOn(): Promise<boolean> {
   const { biometricToken } = await call(enrollBiometrics, {});
   try {
@@ -72,6 +67,6 @@ export async function turnBiometricsOn(): Promise<boolean> {
 
 export async function turnBiometricsOff(): Promise<void> {
   await call(revokeBiometrics, {});
-  await deviceLock.removeGatedToken();
+  await deviceLock.removeGatedToken().catch(() => undefined);
   await updateAccount({ unlockWith: 'passcode' });
 }

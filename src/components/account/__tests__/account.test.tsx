@@ -1,5 +1,6 @@
 import {
   device,
+  fill,
   launchApp,
   notSee,
   openTab,
@@ -21,10 +22,6 @@ async function openSection(name, username = 'dana') {
   await openTab('More');
   await press(/^Account/);
   await press(name);
-}
-
-async function fill(fields) {
-  for (const [label, text] of Object.entries(fields)) await type(label, text);
 }
 
 test('an address is added through a lost reply, made the default, edited and deleted', async () => {

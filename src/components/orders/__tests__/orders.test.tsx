@@ -69,7 +69,7 @@ test('a cancel that comes too late says so, and shows where the order is', async
   await pharmacy.move((await newestOrder()).orderNumber, { status: 'filling' });
   await press('Yes, cancel it');
   await see('The pharmacy is preparing your medicine.');
-  await see(/so it cannot be canceled/);
+  await see(/so it cannot be cancell?ed/);
   await notSee('Cancel order');
 });
 

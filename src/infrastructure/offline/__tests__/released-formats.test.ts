@@ -16,7 +16,7 @@ import { createQueryClient } from '../../api/query-client';
 import { deviceId } from '../../device/device-id';
 import { savedHistory } from '../../history/saved-history';
 import { savedIdCard } from '../../id-card/saved-id-card';
-import { cartDraft, Draft, unansweredOrder } from '../../orders/drafts';
+import { cartDraft, unansweredOrder } from '../../orders/drafts';
 import { savedOrders } from '../../orders/saved-orders';
 import {
   newRxFormDraft,
@@ -25,6 +25,7 @@ import {
 } from '../../prescriptions/new-rx-drafts';
 import { savedPrescriptions } from '../../prescriptions/saved-prescriptions';
 import { openSession } from '../../session/session-state';
+import { Draft } from '../draft';
 import { savedProfiles } from '../saved-profiles';
 import { savedQuery } from '../saved-resource';
 import records from './fixtures/format-1-records.json';

@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { Draft, type DraftKind } from '@/infrastructure/orders/drafts';
+import { Draft, type DraftKind } from '@/infrastructure/offline/draft';
 
 import { useOpenSession } from '../session/session-context';
 

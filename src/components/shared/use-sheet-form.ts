@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import type { DefaultValues, FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 
-import { useApiForm, type ApiForm } from '../shared/use-api-form';
+import { useApiForm, type ApiForm } from './use-api-form';
 
 /** A form that outlives its sheet: closing keeps what was typed, and a save clears it for the next time. */
 export function useSheetForm<Input extends FieldValues, Output>(

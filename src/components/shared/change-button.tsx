@@ -2,8 +2,8 @@ import { useState, type ComponentProps, type ReactElement } from 'react';
 
 import { ActionButton, ConfirmDialog, showSnack } from '@/ui';
 
-import { useAction } from '../shared/use-action';
-import { useConnected } from '../shared/use-connected';
+import { useAction } from './use-action';
+import { useConnected } from './use-connected';
 
 interface ChangeButtonProps extends Pick<
   ComponentProps<typeof ActionButton>,

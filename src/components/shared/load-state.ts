@@ -1,0 +1,17 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+export interface LoadState {
+  /** Why the last update failed. A saved copy may still be showing. */
+  error: Error | null;
+  refreshing: boolean;
+  refresh(): Promise<unknown>;
+}
+
+/** Several queries as one load. */
+export const loadStateOf = (
+  ...queries: readonly UseQueryResult[]
+): LoadState => ({
+  error: queries.find((query) => query.error)?.error ?? null,
+  refreshing: queries.some((query) => query.isFetching),
+  refresh: () => Promise.all(queries.map((query) => query.refetch())),
+});
