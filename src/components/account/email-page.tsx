@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import { changeEmail } from '@/domain/account-settings/contracts';
 import { call } from '@/infrastructure/api/call';
-import { ActionButton, goBack, Page, showSnack, Txt } from '@/ui';
+import { goBack, Page, showSnack, Txt } from '@/ui';
 
 import { ConnectionNotice } from '../shared/connection-notice';
 import { FormField } from '../shared/form-field';
-import { RefusalNotice } from '../shared/refusal-notice';
+import { SubmitButton } from '../shared/submit-button';
 import { useApiForm } from '../shared/use-api-form';
 import { useConnected } from '../shared/use-connected';
 import { useRetryToast } from '../shared/use-retry-toast';
@@ -45,13 +45,7 @@ export function EmailPage(): ReactElement {
         label="Current password"
         kind="password"
       />
-      <RefusalNotice refusal={form.refusal} />
-      <ActionButton
-        label="Save email"
-        busy={form.busy}
-        disabled={!useConnected()}
-        onPress={form.submit}
-      />
+      <SubmitButton form={form} label="Save email" disabled={!useConnected()} />
     </Page>
   );
 }

@@ -4,11 +4,11 @@ import { changePassword } from '@/domain/account-settings/contracts';
 import { PASSWORD_RULE } from '@/domain/accounts/fields';
 import { call } from '@/infrastructure/api/call';
 import { acceptTokens } from '@/infrastructure/session/lifecycle';
-import { ActionButton, Page, showSnack, Txt } from '@/ui';
+import { Page, showSnack, Txt } from '@/ui';
 
 import { ConnectionNotice } from '../shared/connection-notice';
 import { FormField } from '../shared/form-field';
-import { RefusalNotice } from '../shared/refusal-notice';
+import { SubmitButton } from '../shared/submit-button';
 import { useApiForm } from '../shared/use-api-form';
 import { useConnected } from '../shared/use-connected';
 
@@ -44,12 +44,10 @@ export function PasswordPage(): ReactElement {
         kind="newPassword"
         hint={PASSWORD_RULE}
       />
-      <RefusalNotice refusal={form.refusal} />
-      <ActionButton
+      <SubmitButton
+        form={form}
         label="Save password"
-        busy={form.busy}
         disabled={!useConnected()}
-        onPress={form.submit}
       />
     </Page>
   );

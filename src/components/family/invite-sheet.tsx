@@ -7,11 +7,11 @@ import {
   inviteRelative,
 } from '@/domain/family/contracts';
 import { call } from '@/infrastructure/api/call';
-import { ActionButton, Column, OptionRow, Sheet, showSnack, Txt } from '@/ui';
+import { Column, OptionRow, Sheet, showSnack, Txt } from '@/ui';
 
 import { useSheetForm } from '../shared/use-sheet-form';
 import { FormField } from '../shared/form-field';
-import { RefusalNotice } from '../shared/refusal-notice';
+import { SubmitButton } from '../shared/submit-button';
 import { SCOPE_WORDS } from './scope-words';
 import { useReloadFamily } from './use-family';
 
@@ -69,12 +69,7 @@ export function InviteSheet({
           />
         ))}
       </Column>
-      <RefusalNotice refusal={form.refusal} />
-      <ActionButton
-        label="Send invitation"
-        busy={form.busy}
-        onPress={form.submit}
-      />
+      <SubmitButton form={form} label="Send invitation" />
     </Sheet>
   );
 }

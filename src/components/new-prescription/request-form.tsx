@@ -15,12 +15,12 @@ import {
   unansweredNewRx,
   type NewRxAsTyped,
 } from '@/infrastructure/prescriptions/new-rx-drafts';
-import { ActionButton, Column, OptionRow, Txt } from '@/ui';
+import { Column, OptionRow, Txt } from '@/ui';
 
 import { useMayAct, WhyNotNotice } from '../orders/record-notices';
 import { useDraft } from '../shared/use-draft';
 import { FormField } from '../shared/form-field';
-import { RefusalNotice } from '../shared/refusal-notice';
+import { SubmitButton } from '../shared/submit-button';
 import { useApiForm } from '../shared/use-api-form';
 import { useSavedActions } from '../shared/use-saved';
 import { MailingInstructionsButton } from './request-list';
@@ -154,16 +154,14 @@ export function RequestForm({
       </Column>
       {method.value === 'mail' && <MailingInstructionsButton />}
       <WhyNotNotice owner={owner} what="Sending a request" />
-      <RefusalNotice refusal={form.refusal} />
-      <ActionButton
+      <SubmitButton
+        form={form}
         label={
           owner.scope === 'self'
             ? 'Submit request'
             : `Submit for ${owner.firstName}`
         }
-        busy={form.busy}
         disabled={!mayAct}
-        onPress={form.submit}
       />
     </>
   );

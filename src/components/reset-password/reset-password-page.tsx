@@ -7,12 +7,12 @@ import {
 import { PASSWORD_RULE } from '@/domain/accounts/fields';
 import { call } from '@/infrastructure/api/call';
 import { acceptTokens } from '@/infrastructure/session/lifecycle';
-import { ActionButton, Page, Txt } from '@/ui';
+import { Page, Txt } from '@/ui';
 
 import { CodeStep } from '../session/code-step';
 import { useRedeemCode } from '../session/use-redeem-code';
 import { FormField } from '../shared/form-field';
-import { RefusalNotice } from '../shared/refusal-notice';
+import { SubmitButton } from '../shared/submit-button';
 import { useApiForm } from '../shared/use-api-form';
 
 function NewPasswordStep({
@@ -82,12 +82,7 @@ export function ResetPasswordPage(): ReactElement {
             label="Username"
             kind="username"
           />
-          <RefusalNotice refusal={form.refusal} />
-          <ActionButton
-            label="Send code"
-            busy={form.busy}
-            onPress={form.submit}
-          />
+          <SubmitButton form={form} label="Send code" />
         </>
       )}
     </Page>

@@ -5,10 +5,10 @@ import { register, registrationSchema } from '@/domain/accounts/contracts';
 import { oneTimeCodeInput, PASSWORD_RULE } from '@/domain/accounts/fields';
 import { call } from '@/infrastructure/api/call';
 import { acceptTokens } from '@/infrastructure/session/lifecycle';
-import { ActionButton, Page, Txt } from '@/ui';
+import { Page, Txt } from '@/ui';
 
 import { FormField } from '../shared/form-field';
-import { RefusalNotice } from '../shared/refusal-notice';
+import { SubmitButton } from '../shared/submit-button';
 import { useApiForm } from '../shared/use-api-form';
 import { CodeStep } from './code-step';
 import { useRedeemCode } from './use-redeem-code';
@@ -127,8 +127,7 @@ export function RegisterPage(): ReactElement {
         kind="newPassword"
         hint={PASSWORD_RULE}
       />
-      <RefusalNotice refusal={form.refusal} />
-      <ActionButton label="Continue" busy={form.busy} onPress={form.submit} />
+      <SubmitButton form={form} label="Continue" />
     </Page>
   );
 }

@@ -11,7 +11,7 @@ import {
 import { ActionButton, Column, Notice, Page } from '@/ui';
 
 import { FormField } from '../shared/form-field';
-import { RefusalNotice } from '../shared/refusal-notice';
+import { SubmitButton } from '../shared/submit-button';
 import { useApiForm } from '../shared/use-api-form';
 import { UnlockOptions } from './unlock-options';
 
@@ -43,8 +43,7 @@ export function SignInPage(): ReactElement {
         next="password"
       />
       <FormField form={form} name="password" label="Password" kind="password" />
-      <RefusalNotice refusal={form.refusal} />
-      <ActionButton label="Sign in" busy={form.busy} onPress={form.submit} />
+      <SubmitButton form={form} label="Sign in" />
       <Column>
         <ActionButton
           label="Forgot your password?"

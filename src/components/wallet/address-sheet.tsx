@@ -7,11 +7,11 @@ import {
   type Address,
 } from '@/domain/wallet/contracts';
 import { call } from '@/infrastructure/api/call';
-import { ActionButton, Sheet } from '@/ui';
+import { Sheet } from '@/ui';
 
 import { useSheetForm } from '../shared/use-sheet-form';
 import { FormField } from '../shared/form-field';
-import { RefusalNotice } from '../shared/refusal-notice';
+import { SubmitButton } from '../shared/submit-button';
 import { useReloadWallet } from './use-wallet';
 
 const BLANK = { line1: '', line2: '', city: '', state: '', zip: '' };
@@ -91,12 +91,7 @@ export function AddressSheet({
         kind="digits"
         autoComplete="postal-code"
       />
-      <RefusalNotice refusal={form.refusal} />
-      <ActionButton
-        label="Save address"
-        busy={form.busy}
-        onPress={form.submit}
-      />
+      <SubmitButton form={form} label="Save address" />
     </Sheet>
   );
 }

@@ -6,11 +6,11 @@ import {
   type PaymentMethod,
 } from '@/domain/wallet/contracts';
 import { call } from '@/infrastructure/api/call';
-import { ActionButton, Sheet, Txt } from '@/ui';
+import { Sheet, Txt } from '@/ui';
 
 import { useSheetForm } from '../shared/use-sheet-form';
 import { FormField } from '../shared/form-field';
-import { RefusalNotice } from '../shared/refusal-notice';
+import { SubmitButton } from '../shared/submit-button';
 import { useReloadWallet } from './use-wallet';
 
 interface CardSheetProps {
@@ -59,8 +59,7 @@ export function CardSheet({
       <Txt look="detail">
         MailRx stores the number encrypted. This device keeps none of it.
       </Txt>
-      <RefusalNotice refusal={form.refusal} />
-      <ActionButton label="Save card" busy={form.busy} onPress={form.submit} />
+      <SubmitButton form={form} label="Save card" />
     </Sheet>
   );
 }
