@@ -94,22 +94,27 @@ export async function routeExamples(
   send: Send,
 ): Promise<Record<string, () => Promise<Example>>> {
   const { db, now } = services;
-  const ofDana = <Table extends 'addresses' | 'paymentMethods' | 'fills'>(
-    table: Table,
-  ) =>
-    db
-      .selectFrom(table)
-      .selectAll()
-      .where(db.dynamic.ref('memberId'), '=', ids.dana);
   const model = {
     member: await db
       .selectFrom('members')
       .selectAll()
       .where('id', '=', ids.dana)
       .executeTakeFirstOrThrow(),
-    address: await ofDana('addresses').executeTakeFirstOrThrow(),
-    card: await ofDana('paymentMethods').executeTakeFirstOrThrow(),
-    fill: await ofDana('fills').executeTakeFirstOrThrow(),
+    address: await db
+      .selectFrom('addresses')
+      .selectAll()
+      .where('memberId', '=', ids.dana)
+      .executeTakeFirstOrThrow(),
+    card: await db
+      .selectFrom('paymentMethods')
+      .selectAll()
+      .where('memberId', '=', ids.dana)
+      .executeTakeFirstOrThrow(),
+    fill: await db
+      .selectFrom('fills')
+      .selectAll()
+      .where('memberId', '=', ids.dana)
+      .executeTakeFirstOrThrow(),
     rx: await db
       .selectFrom('prescriptions')
       .selectAll()
