@@ -79,6 +79,26 @@ test('an import shows in the next search, with one choice for each strength', as
   expect(await names('storebrand')).toHaveLength(2);
 });
 
+test('two salts of a medicine are two choices, and two spellings of one salt are one', async () => {
+  const { backend, strengths } = await open();
+  await backend.import(
+    'drugs',
+    [
+      'EXAMPLOL HYCLATE',
+      'EXAMPLOL MONO',
+      'EXAMPLOL MONOHYDRATE',
+      'SAMPLINE',
+      'SAMPLINE HCL',
+      'SAMPLINE HYDROCHLORIDE',
+    ].map((name, n) => ({ name: `${name} 50 MG CAP`, ndc: `1111${n}000101` })),
+  );
+  expect(await strengths('examplol')).toMatchObject([
+    { label: '50 mg cap (hyclate)' },
+    { label: '50 mg cap (monohydrate)' },
+  ]);
+  expect(await strengths('sampline')).toMatchObject([{ label: '50 mg cap' }]);
+});
+
 test('prices covered, uncovered and unpriced drugs', async () => {
   const { cost } = await open();
   expect((await cost('jardiance')).body).toMatchObject({

@@ -190,6 +190,22 @@ test('what could not be checked is listed, and is still looked for in the other 
   ]);
 });
 
+test("a store's own brand is checked when it names its ingredient", async () => {
+  const { check } = await withLabels(
+    label('zorvatin', {}, { brand_name: ['Allergy'] }),
+  );
+  const { unchecked } = await check(
+    'SM Zorvatin',
+    'HM CHILD ZORVATIN HCL 5 MG TAB',
+    'SM Zorvatin PM',
+    'SM Allergy',
+  );
+  expect(unchecked.map(({ name }) => name)).toEqual([
+    'SM Zorvatin PM',
+    'SM Allergy',
+  ]);
+});
+
 test("a tablet's label is read in place of the cream's", async () => {
   const { check } = await withLabels(
     label('zorvatin', {}, { route: ['TOPICAL'] }),

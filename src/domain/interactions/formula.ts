@@ -118,10 +118,25 @@ function identifyName(name: string | null, known: KnownNames): Identity {
   };
 }
 
+/** How the NADAC price list starts the name of a store's own brand. */
+const STORE_PREFIX = /^(?:gnp|gs|hm|qc|sb|sm) (?:(?:child|infant|adult) )?/i;
+
+/** After a store's prefix only ingredients count: its "Allergy" need not be the "Allergy" of another's label. */
+function identifyBrand(name: string | null, known: KnownNames): Identity {
+  if (name && STORE_PREFIX.test(name)) {
+    const plain = identifyName(
+      name.replace(STORE_PREFIX, ''),
+      known.filter((entry) => entry.name === entry.formula),
+    );
+    if (plain.formulas.length > 0 && !plain.unknownPart) return plain;
+  }
+  return identifyName(name, known);
+}
+
 /** What a drug is made of. The generic name decides where there is one; a brand must then match in full. */
 export function identify(drug: DrugNames, known: KnownNames): Identity {
   const generic = identifyName(drug.genericName, known);
-  const brand = identifyName(drug.name, known);
+  const brand = identifyBrand(drug.name, known);
   if (generic.ingredients.length === 0) return brand;
   const brandIsBetter =
     generic.unknownPart &&
