@@ -65,7 +65,7 @@ test("two members' tabs keep their own records, through the other's sign-in and 
   await dana.see('In this order');
 });
 
-test("both of a member's tabs hear of an order update", async () => {
+test("both of a member's tabs hear of an order update, and signing out of one leaves the other listening", async () => {
   const first = await open();
   await first.signIn('dana');
   const second = await signInAnotherTab(first, 'dana');
@@ -75,6 +75,9 @@ test("both of a member's tabs hear of an order update", async () => {
   await backOffice(backend).move(orderNumber, { status: 'delivered' });
   for (const page of [first.page, second])
     await see(page, 'No orders in progress');
+
+  await Promise.all([second.waitForResponse(/logout/), signOut(second)]);
+  expect(await backend.sql('select 1 from "pushTokens"')).toHaveLength(1);
 });
 
 test('a duplicated tab asks for a sign-in, and leaves the original its own', async () => {

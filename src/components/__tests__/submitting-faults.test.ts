@@ -5,6 +5,7 @@ import {
   press,
   screen,
   see,
+  signIn,
   type,
   waitFor,
 } from '@test/app/drive-app';
@@ -112,6 +113,17 @@ test('a request that gets no reply gives up after 20 seconds', async () => {
   await backend.heal();
   await press('Retry');
   await see('Request sent');
+});
+
+test('a New prescription form is still there after a 401 ends the sign-in', async () => {
+  await launchSignedIn(backend, 'dana', '/new-prescription');
+  await fill(NEW_RX);
+  await spoil(backend, 'POST /prescription-requests', { status: 401 });
+  await press('Submit request');
+  await seeSignInAgain();
+  await signIn('dana');
+  await press('New prescription');
+  await screen.findByDisplayValue(NEW_RX['Prescriber phone']);
 });
 
 test('Retry is taken back once the form or the cart has changed', async () => {

@@ -29,7 +29,7 @@ export async function unlockWithBiometrics(): Promise<void> {
   const biometricToken = await deviceLock
     .readGatedToken()
     .catch(() => undefined);
-  // A canceled prompt keeps the enrollment.
+  // A cancelled prompt keeps the enrollment.
   if (biometricToken === undefined) return;
   if (biometricToken === null) return dropEnrollment('biometrics-changed');
 

@@ -67,6 +67,16 @@ test('registering ends with the emailed code', async () => {
   await see('Hello, Uma');
 });
 
+test('cancelling the prompt leaves biometric sign-in off, and says so', async () => {
+  Object.assign(device, { fingerprints: 1, cancelsPrompts: true });
+  await launchApp(backend);
+  await signIn('dana');
+  await press(/^Biometric sign-in/, 'checkbox');
+  await see('Biometric sign-in was not turned on.');
+  expect(device.prompts).toEqual(['biometric']);
+  expect(device.keychain.has('mailrx.biometric-token')).toBe(false);
+});
+
 test('a restart within 15 minutes stays signed in, and a later one does not', async () => {
   await launchApp(backend);
   await signIn('dana');
