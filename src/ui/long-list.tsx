@@ -21,6 +21,9 @@ type LongListProps<Item> = Pick<
 /** A new filter is a new list, so there is no row to hold in place. */
 const NO_ANCHOR = { disabled: true };
 
+/** The library's figure for phones. In a browser it draws twice as far, and each filter pays for those rows. */
+const DRAW_AHEAD = 250;
+
 const Gap = (): ReactElement => <View style={styles.gap} />;
 
 /** The content of a `PageFrame` that draws only the rows in view. Rows are reused, so they must keep no state. */
@@ -34,6 +37,7 @@ export function LongList<Item>({
       <FlashList
         {...props}
         {...usePullToRefresh(onRefresh)}
+        drawDistance={DRAW_AHEAD}
         CellRendererComponent={ListCell}
         ItemSeparatorComponent={Gap}
         ListHeaderComponentStyle={styles.header}
