@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { openWebPage } from '@/infrastructure/device/links';
 import { signOut } from '@/infrastructure/session/lifecycle';
 import { ActionButton, Column, LinkCard, Page, Txt } from '@/ui';
 
 import { DestinationCard, IdCardLink } from '../navigation/destination-card';
 import { TOOLS } from '../navigation/destinations';
 import { useHousehold } from '../session/session-context';
+import { showWebPage } from '../shared/show-web-page';
 
 export function MorePage(): ReactElement {
   const { self } = useHousehold();
@@ -28,7 +28,7 @@ export function MorePage(): ReactElement {
           title="Plan information"
           detail={self.plan.name ?? 'What your plan covers'}
           onPress={() =>
-            void openWebPage(self.plan.infoUrl ?? '/api/pages/plan-information')
+            showWebPage(self.plan.infoUrl ?? '/api/pages/plan-information')
           }
         />
       </Column>

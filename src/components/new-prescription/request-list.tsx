@@ -6,13 +6,13 @@ import {
 } from '@/domain/prescriptions/contracts';
 import { formatDate, localDate } from '@/domain/shared/calendar';
 import { dotted } from '@/domain/shared/wording';
-import { openWebPage } from '@/infrastructure/device/links';
 import { savedNewRxRequests } from '@/infrastructure/prescriptions/new-rx-drafts';
 import { ActionButton, Column, Panel, Tag, Txt, type Tone } from '@/ui';
 
 import { medicineTitle } from '../orders/order-words';
 import { NotLoaded } from '../shared/not-loaded';
 import { useSaved } from '../shared/use-saved';
+import { showWebPage } from '../shared/show-web-page';
 
 const STATUS_TAGS: Record<
   NewRxRequest['status'],
@@ -38,7 +38,7 @@ export function MailingInstructionsButton(): ReactElement {
       label="Print mailing instructions"
       kind="secondary"
       icon="print-outline"
-      onPress={() => void openWebPage(`/api${MAILING_INSTRUCTIONS_PATH}`)}
+      onPress={() => showWebPage(`/api${MAILING_INSTRUCTIONS_PATH}`)}
     />
   );
 }

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { openWebPage } from '@/infrastructure/device/links';
 import {
   ActionButton,
   BrandMark,
@@ -14,6 +13,7 @@ import {
 } from '@/ui';
 
 import { useReturningMember } from '../session/use-returning-member';
+import { showWebPage } from '../shared/show-web-page';
 
 export function WelcomePage(): ReactElement {
   useReturningMember();
@@ -60,7 +60,7 @@ export function WelcomePage(): ReactElement {
           label="Plan information"
           kind="quiet"
           icon="open-outline"
-          onPress={() => void openWebPage('/api/pages/plan-information')}
+          onPress={() => showWebPage('/api/pages/plan-information')}
         />
       </Column>
     </Page>

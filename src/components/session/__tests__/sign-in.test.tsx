@@ -122,3 +122,12 @@ test('signing out ends the sign-in on the server and wipes the device', async ()
   ).toEqual([]);
   expect([...device.keychain.keys()]).toEqual(['mailrx.last-active']);
 });
+
+test('a phone with no browser says why Plan information does not open', async () => {
+  jest
+    .spyOn(require('expo-web-browser'), 'openBrowserAsync')
+    .mockRejectedValueOnce(new Error('No matching browser activity found'));
+  await launchApp(backend);
+  await press('Plan information');
+  expect(await see(/That page couldn't open/)).toBeTruthy();
+});
