@@ -17,7 +17,7 @@ export const awkwardText = oneof(
   { weight: 1, arbitrary: string({ unit: 'binary', maxLength: 20 }) },
 );
 
-export const awkwardNumber = oneof(
+const awkwardNumber = oneof(
   constantFrom(0, -1, 0.5, 2 ** 31, 2 ** 53 - 1, -(2 ** 63), 1e308, 5e-324),
   integer(),
   double({ noNaN: true, noDefaultInfinity: true }),

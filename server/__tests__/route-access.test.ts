@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 
+import { ADDRESS, NEW_RX, PUSH } from '@test/server/route-examples';
 import { openRouteWorld } from '@test/server/route-world';
 import { openBackend } from '@test/server/open-backend';
 
@@ -25,9 +26,7 @@ const MANAGERS = [401, 403, 403, 403, 403, OK, OK, 401];
 const OWNER = [401, 403, 403, 403, 403, 403, OK, 401];
 const OPERATOR = [401, 401, 401, 401, 401, 401, 401, OK];
 
-const ADDRESS = { line1: '1 Elm St', city: 'Akron', state: 'OH', zip: '44301' };
 const currentPassword = 'demo1234';
-const PUSH = { token: 'push-token', platform: 'local' };
 
 /**
  * Every route, who may call it, and a request that succeeds for them. `id` names one of the owner's objects.
@@ -85,7 +84,7 @@ const ROUTES = {
     { id: 'heldOrder', body: (w) => ({ paymentMethodId: w.card }) },
   ],
   'POST /prescriptions/:id/renewal': [MANAGERS, { id: 'spentRx' }],
-  'POST /prescription-requests': [MANAGERS, { body: (w) => w.newRx }],
+  'POST /prescription-requests': [MANAGERS, { body: NEW_RX }],
 
   'GET /account': [OWNER],
   'PUT /account/email': [

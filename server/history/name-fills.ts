@@ -10,7 +10,6 @@ const BATCH = 500;
 
 /** Adds what the drug catalog now knows to fills that were recorded without it. Returns how many changed. */
 export async function nameFillsFromCatalog(db: Db): Promise<number> {
-  const rest = restBetweenBatches(db);
   let named = 0;
   for (let after = ''; ;) {
     const waiting = await db
@@ -50,6 +49,6 @@ export async function nameFillsFromCatalog(db: Db): Promise<number> {
         )
       ).updated;
     });
-    await rest();
+    await restBetweenBatches(db);
   }
 }

@@ -92,7 +92,6 @@ async function writeRows<Row extends object>(
 ): Promise<WriteCounts> {
   const total = { added: 0, updated: 0, unchanged: 0 };
   let written = 0;
-  const rest = restBetweenBatches(db);
   for (const batch of spool.batches('write')) {
     const counts = await db.transaction().execute(async (trx) => {
       await takeTurns(trx, IMPORT_LOCK);
@@ -105,7 +104,7 @@ async function writeRows<Row extends object>(
     for (const outcome of ['added', 'updated', 'unchanged'] as const)
       total[outcome] += counts[outcome];
     options.onProgress?.('Wrote', (written += batch.length));
-    await rest();
+    await restBetweenBatches(db);
   }
   return total;
 }

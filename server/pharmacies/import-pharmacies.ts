@@ -22,8 +22,7 @@ const UNLESS_GIVEN = {
   inNetwork: 1,
 } as const;
 
-export type PharmacyRecord = Partial<Row> &
-  Omit<Row, keyof typeof UNLESS_GIVEN>;
+type PharmacyRecord = Partial<Row> & Omit<Row, keyof typeof UNLESS_GIVEN>;
 
 const ownColumns: TableFormat<PharmacyRecord> = {
   required: ['name', 'address', 'lat', 'lng'],

@@ -62,9 +62,14 @@ export const operationsIn = <Operation>(document: {
 const { dob, firstName, lastName } = DEMO_PEOPLE.dana;
 const currentPassword = DEMO_PASSWORD;
 const password = 'another123';
-const ADDRESS = { line1: '1 Elm St', city: 'Akron', state: 'OH', zip: '44301' };
-const PUSH = { token: 'push-token', platform: 'local' };
-const NEW_RX = {
+export const ADDRESS = {
+  line1: '1 Elm St',
+  city: 'Akron',
+  state: 'OH',
+  zip: '44301',
+};
+export const PUSH = { token: 'push-token', platform: 'local' };
+export const NEW_RX = {
   drugName: 'Lisinopril',
   strength: '10 mg',
   quantity: '90',

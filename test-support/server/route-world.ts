@@ -4,17 +4,9 @@ import { startSession } from '../../server/accounts/sessions';
 import { addOperator } from '../../server/back-office/operator-tokens';
 import { openBackend } from './open-backend';
 import { amendRx, checkoutOf, move, order, rowsOf } from './ordering';
+import { NEW_RX } from './route-examples';
 
 const DOB = '1980-01-01';
-
-const newRx = {
-  drugName: 'Lisinopril',
-  strength: '10 mg',
-  quantity: '90',
-  prescriberName: 'Dr. Alex Fictive',
-  prescriberPhone: '6145550111',
-  method: 'mail',
-};
 
 /** Ruth, a caller in each relationship to her, and the ID of one of each thing that she owns. */
 export async function openRouteWorld() {
@@ -112,8 +104,7 @@ export async function openRouteWorld() {
       owner,
       (await prescribed('9000005')).rxNumber,
     ),
-    newRx,
-    request: (await owner.post('/prescription-requests', newRx)).body.id,
+    request: (await owner.post('/prescription-requests', NEW_RX)).body.id,
     sentInvitation,
     receivedInvitation: (await owner.get('/family')).body.invitationsReceived[0]
       .id,

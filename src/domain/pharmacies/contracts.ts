@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { endpoint } from '../shared/endpoint';
 import { typedText } from '../shared/reading';
 
-export const PHARMACIES_AT_FIRST = 50;
-export const MOST_PHARMACIES = 1000;
+const PHARMACIES_AT_FIRST = 50;
+const MOST_PHARMACIES = 1000;
 
 export const zipToSearch = typedText<string>((text) => {
   const zip = /^(\d{5})(\s*[-–]?\s*\d{4})?$/.exec(text)?.[1];

@@ -138,11 +138,11 @@ export const formatDate = (date: CalendarDate): string =>
 export const formatSlashed = (date: CalendarDate): string =>
   `${date.slice(5, 7)}/${date.slice(8, 10)}/${yearOf(date)}`;
 
-/** `Jan 5, 2026, 3:04 PM` on this device's wall clock. */
+/** `Jan 5, 2026, 3:04 PM` on this device's wall clock. The time never breaks across lines. */
 export function formatInstant(instant: number | string): string {
   const at = new Date(instant);
   const hours = at.getHours();
-  return `${formatDate(localDate(at))}, ${hours % 12 || 12}:${two(at.getMinutes())} ${hours < 12 ? 'AM' : 'PM'}`;
+  return `${formatDate(localDate(at))}, ${hours % 12 || 12}:${two(at.getMinutes())}\u00a0${hours < 12 ? 'AM' : 'PM'}`;
 }
 
 export function formatSpan({ from, to }: DateSpan): string {
