@@ -142,7 +142,7 @@ export async function routeExamples(
     ...visitor(),
     authorization: `Bearer ${token}`,
   });
-  const operator = bearing(await addOperator(services, 'examples'));
+  const operatorToken = await addOperator(services, 'examples');
   const dana = async (parts: Partial<Example> = {}): Promise<Example> => ({
     headers: bearing(
       (await startSession(db, now(), ids.dana, 'password')).accessToken,
@@ -260,7 +260,7 @@ export async function routeExamples(
     );
     for (const body of moves)
       await call('POST /api/operator/orders/{orderNumber}/move', {
-        headers: operator,
+        headers: bearing(operatorToken),
         param: order.orderNumber,
         body,
       });
@@ -410,10 +410,12 @@ export async function routeExamples(
       return { body: { token: PUSH.token } };
     }),
 
-    'GET /api/operator/work': async () => ({ headers: operator }),
-    'GET /api/operator/charges': async () => ({ headers: operator }),
+    'GET /api/operator/work': async () => ({ headers: bearing(operatorToken) }),
+    'GET /api/operator/charges': async () => ({
+      headers: bearing(operatorToken),
+    }),
     'POST /api/operator/orders/{orderNumber}/move': fresh(async (member) => ({
-      headers: operator,
+      headers: bearing(operatorToken),
       param: (
         await ordered(member, { status: 'in_review' }, { status: 'filling' })
       ).orderNumber,
@@ -426,7 +428,7 @@ export async function routeExamples(
           param: rx,
         });
         return {
-          headers: operator,
+          headers: bearing(operatorToken),
           body: { answer: 'approved', rxNumber, refills: 3 },
         };
       },
@@ -434,7 +436,7 @@ export async function routeExamples(
     ),
     'POST /api/operator/prescription-requests/{id}/answer': fresh(
       async ({ headers }) => ({
-        headers: operator,
+        headers: bearing(operatorToken),
         param: (
           await call('POST /api/prescription-requests', {
             headers,
