@@ -54,12 +54,15 @@ function NoFills({ view }: { view: HistoryView }): ReactElement {
 
 export const FillList = memo(function FillList({
   view,
+  rowsOf,
   onOpenFilters,
 }: {
   view: HistoryView;
+  /** `view`, or for a moment the one before it. */
+  rowsOf: HistoryView;
   onOpenFilters: () => void;
 }): ReactElement {
-  const { shown, people } = view;
+  const { shown, people } = rowsOf;
   const lines = useMemo(
     (): Line[] => [...groupBy(shown, monthOfEntry)].flat(2),
     [shown],
@@ -86,7 +89,7 @@ export const FillList = memo(function FillList({
       ListHeaderComponent={
         <HistoryHeader view={view} onOpenFilters={onOpenFilters} />
       }
-      ListEmptyComponent={<NoFills view={view} />}
+      ListEmptyComponent={<NoFills view={rowsOf} />}
     />
   );
 });

@@ -12,15 +12,17 @@ import { FillList } from './fill-list';
 import { FilterSheet } from './filter-sheet';
 import { useHistoryView, type HistoryView } from './history-filters';
 
-/** The sheet hides the list, so a choice shows in the sheet first and the list follows. */
+/** A typed letter, or a choice in the sheet that hides the list, shows first with its total. The rows follow. */
 function Filterable({ view }: { view: HistoryView }): ReactElement {
   const [filtering, setFiltering] = useState(false);
   const openFilters = useCallback(() => setFiltering(true), []);
   const following = useDeferredValue(view);
+  const typing = following.filters.search !== view.filters.search;
   return (
     <>
       <FillList
         view={filtering ? following : view}
+        rowsOf={filtering || typing ? following : view}
         onOpenFilters={openFilters}
       />
       <FilterSheet
