@@ -94,16 +94,13 @@ export function FilterSheet({
         />
       }
     >
-      <Column gap="s">
-        <Txt look="strong">Member</Txt>
-        <PersonChoice
-          everyone={EVERYONE}
-          value={view.filters.member ?? active.id}
-          onChange={(member) =>
-            view.change({ member: member === active.id ? null : member })
-          }
-        />
-      </Column>
+      <PersonChoice
+        everyone={EVERYONE}
+        value={view.filters.member ?? active.id}
+        onChange={(member) =>
+          view.change({ member: member === active.id ? null : member })
+        }
+      />
       <RangeChoice view={view} />
       <MedicineChoice
         entries={view.entries}

@@ -90,9 +90,7 @@ export function MedicineListPage(): ReactElement {
   const changes = list && since ? changesSince(list, since) : null;
   return (
     <Page title="Medicine list" onRefresh={state.refresh}>
-      {profiles.length > 1 && (
-        <PersonChoice value={member.id} onChange={choose} />
-      )}
+      <PersonChoice value={member.id} onChange={choose} />
       <Txt look="strong">
         {dotted(fullName(member), `Born ${formatDate(member.dob)}`)}
       </Txt>

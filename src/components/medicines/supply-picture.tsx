@@ -71,6 +71,7 @@ const band = {
   position: 'absolute',
   top: 0,
   bottom: 0,
+  minWidth: 3,
   borderRadius: 4,
 } as const;
 

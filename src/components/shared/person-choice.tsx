@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { fullName } from '@/domain/shared/wording';
-import { ChipChoice } from '@/ui';
+import { ChipChoice, Column, Txt } from '@/ui';
 
 import { useHousehold } from '../session/session-context';
 
@@ -12,12 +12,14 @@ interface PersonChoiceProps {
   everyone?: string;
 }
 
+/** A member who sees no one else gets nothing. */
 export function PersonChoice({
   value,
   onChange,
   everyone,
-}: PersonChoiceProps): ReactElement {
+}: PersonChoiceProps): ReactElement | null {
   const { profiles } = useHousehold();
+  if (profiles.length < 2) return null;
   const options = profiles.map((profile) => {
     const shared = profiles.some(
       (other) => other !== profile && other.firstName === profile.firstName,
@@ -32,14 +34,16 @@ export function PersonChoice({
             : profile.firstName,
     };
   });
-  if (everyone && profiles.length > 1)
-    options.push({ value: everyone, label: 'Everyone' });
+  if (everyone) options.push({ value: everyone, label: 'Everyone' });
   return (
-    <ChipChoice
-      label="Member"
-      options={options}
-      value={value}
-      onChange={onChange}
-    />
+    <Column gap="s">
+      <Txt look="strong">Member</Txt>
+      <ChipChoice
+        label="Member"
+        options={options}
+        value={value}
+        onChange={onChange}
+      />
+    </Column>
   );
 }

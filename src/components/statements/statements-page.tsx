@@ -82,7 +82,6 @@ export function StatementsPage(): ReactElement {
   return (
     <Page title="Statements">
       <Panel title="A calendar year">
-        <Txt look="strong">Member</Txt>
         <PersonChoice everyone={EVERYONE} value={member} onChange={setMember} />
         <Txt look="strong">Year</Txt>
         <ChipChoice
