@@ -13,6 +13,14 @@ const onlyInInfrastructure = {
   ],
   message: 'Only src/infrastructure talks to the network, storage and Sentry.',
 };
+const onlyInTheSheet = {
+  group: [
+    '@gorhom/*',
+    'react-native-gesture-handler',
+    'react-native-reanimated',
+  ],
+  message: 'A browser fetches these late, with src/ui/draggable-sheet.tsx.',
+};
 const noNode = { group: ['node:*'], message: 'The app does not run on Node.' };
 
 /** Forbids a folder to import from the folders named. */
@@ -77,8 +85,9 @@ module.exports = defineConfig([
       ],
     },
   },
-  packages(['src/**'], onlyInInfrastructure, noNode),
-  packages(['src/infrastructure/**'], noNode),
+  packages(['src/**'], onlyInInfrastructure, onlyInTheSheet, noNode),
+  packages(['src/ui/draggable-sheet.tsx'], onlyInInfrastructure, noNode),
+  packages(['src/infrastructure/**'], onlyInTheSheet, noNode),
   packages(['src/domain/**'], {
     regex: '^(?!\\.|zod$)',
     message: 'The domain imports only zod and itself.',

@@ -7,7 +7,7 @@ const text = z.string().nullable();
 const whole = z.number().int().nullable();
 
 /** What was dispensed at the time. Null always means that the source did not say. */
-export const fillSchema = z.object({
+const fillSchema = z.object({
   id: z.string(),
   claimId: z.string(),
   fillDate: calendarDateSchema,
@@ -63,7 +63,7 @@ export const readFill = endpoint({
   reply: fillSchema,
 });
 
-export const fillChangesSchema = z.object({
+const fillChangesSchema = z.object({
   fills: z.array(fillSchema).describe('New, corrected and reversed fills.'),
   removedIds: z
     .array(z.string())

@@ -7,7 +7,7 @@ import { prescriberPhoneInput, quantityInput } from './fields';
 
 const text = z.string().nullable();
 
-export const rxStatusSchema = z.enum([
+const rxStatusSchema = z.enum([
   'active',
   'due',
   'expired',
@@ -29,14 +29,14 @@ export const obstacleSchema = z.object({
 });
 export type Obstacle = z.infer<typeof obstacleSchema>;
 
-export const renewalSchema = z.object({
+const renewalSchema = z.object({
   status: z.enum(['pending', 'approved', 'denied']),
   requestedAt: z.iso.datetime(),
   answeredAt: z.iso.datetime().nullable(),
   note: text.describe("The back office's words to the member."),
 });
 
-export const prescriptionSchema = z.object({
+const prescriptionSchema = z.object({
   id: z.string(),
   rxNumber: z.string(),
   status: rxStatusSchema,

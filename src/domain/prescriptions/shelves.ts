@@ -8,7 +8,7 @@ export const SHELVES = ['due', 'active', 'expired'] as const;
 export type Shelf = (typeof SHELVES)[number];
 
 /** Every prescription is under exactly one filter. One whose last refill is on order is still active to the member. */
-export function shelfOf({ status, openOrder, obstacle }: Prescription): Shelf {
+function shelfOf({ status, openOrder, obstacle }: Prescription): Shelf {
   if (openOrder) return 'active';
   if (status !== 'renewal_pending') return status;
   return obstacle?.code === 'expired' || obstacle?.code === 'no_refills'
