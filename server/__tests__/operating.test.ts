@@ -115,6 +115,7 @@ test('pages carry security headers, and assets are compressed and cacheable', as
   expect(script.rawPayload.equals(compressed)).toBe(true);
   expect(script.headers).toMatchObject({
     'content-encoding': 'br',
+    vary: 'accept-encoding',
     'cache-control': 'public, max-age=31536000, immutable',
   });
 });

@@ -18,6 +18,8 @@ export async function serveWebApp(
       preCompressed: true,
       cacheControl: false,
       setHeaders(response, path) {
+        // Without it, a shared cache would hand the Brotli copy to any client.
+        response.setHeader('vary', 'accept-encoding');
         response.setHeader(
           'cache-control',
           CONTENT_HASH.test(basename(path))
