@@ -7,12 +7,7 @@ import { prescriberPhoneInput, quantityInput } from './fields';
 
 const text = z.string().nullable();
 
-const rxStatusSchema = z.enum([
-  'active',
-  'due',
-  'expired',
-  'renewal_pending',
-]);
+const rxStatusSchema = z.enum(['active', 'due', 'expired', 'renewal_pending']);
 export type RxStatus = z.infer<typeof rxStatusSchema>;
 
 /** Why a prescription cannot be ordered today. Ordering it anyway gets 409 with the same code and message. */
