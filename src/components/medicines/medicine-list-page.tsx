@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 
 import {
   changesSince,
@@ -8,7 +8,7 @@ import {
   recentlyEnded,
   type ListedMedicine,
 } from '@/domain/medicines/medicine-list';
-import { describeSupply } from '@/domain/medicines/story';
+import { describeSupply } from '@/domain/medicines/supply';
 import { formatDate, type CalendarDate } from '@/domain/shared/calendar';
 import { dotted, fullName } from '@/domain/shared/wording';
 import { medicineListHtml } from '@/domain/statements/medicine-list-html';
@@ -45,8 +45,8 @@ function Medicines({
           directions,
           prescriberName,
           prescriberPhone,
-          story,
-          story: { lastFill },
+          supply,
+          supply: { lastFill },
         }) => (
           <Panel key={key}>
             <Column>
@@ -57,7 +57,7 @@ function Medicines({
                   Last fill {formatDate(lastFill.fillDate)}
                 </Txt>
               )}
-              <Txt look="detail">{describeSupply(story)}</Txt>
+              <Txt look="detail">{describeSupply(supply)}</Txt>
               <Txt look="detail">{prescriberName ?? 'Prescriber unknown'}</Txt>
             </Column>
             {prescriberPhone && (
@@ -87,7 +87,10 @@ export function MedicineListPage(): ReactElement {
   const [since, setSince] = useState<CalendarDate | null>(null);
   const member = profiles.find(({ id }) => id === chosenId) ?? active;
   const { list, ...state } = useMedicineList(member.id);
-  const changes = list && since ? changesSince(list, since) : null;
+  const changes = useMemo(
+    () => (list && since ? changesSince(list, since) : null),
+    [list, since],
+  );
   return (
     <Page title="Medicine list" onRefresh={state.refresh}>
       <PersonChoice value={member.id} onChange={choose} />

@@ -5,11 +5,14 @@ import { sameMedicine } from '@/domain/history/entries';
 import { labelOf, medicineOf } from '@/domain/history/medicine';
 import {
   describeChange,
-  describeGap,
-  describeSupply,
   storyOf,
   type Chapter,
 } from '@/domain/medicines/story';
+import {
+  describeGap,
+  describeSupply,
+  supplyOf,
+} from '@/domain/medicines/supply';
 import { formatDate, formatSpan } from '@/domain/shared/calendar';
 import { countOf, dotted, fullName } from '@/domain/shared/wording';
 import { savedPrescriptions } from '@/infrastructure/prescriptions/saved-prescriptions';
@@ -111,16 +114,17 @@ export function StoryPage(): ReactElement {
     );
   }
 
-  const story = storyOf(
+  const supply = supplyOf(
     sameMedicine(entries, member.id, medicine).map(({ fill }) => fill),
   );
+  const chapters = storyOf(supply);
   const prescription = prescriptions.find(
     (rx) => !rx.successorId && medicineOf(rx).key === medicine.key,
   );
   return (
     <PageFrame title="Medicine">
       <LongList
-        data={[...story.chapters].reverse()}
+        data={[...chapters].reverse()}
         keyExtractor={({ fill }) => fill.id}
         renderItem={({ item }) => (
           <ChapterRow chapter={item} memberId={member.id} />
@@ -131,14 +135,11 @@ export function StoryPage(): ReactElement {
             <Column>
               <Txt look="heading">{medicine.name}</Txt>
               <Txt>
-                {dotted(
-                  fullName(member),
-                  countOf(story.chapters.length, 'fill'),
-                )}
+                {dotted(fullName(member), countOf(chapters.length, 'fill'))}
               </Txt>
             </Column>
-            <Panel title={describeSupply(story)}>
-              <SupplyPicture story={story} today={today} />
+            <Panel title={describeSupply(supply)}>
+              <SupplyPicture chapters={chapters} today={today} />
             </Panel>
             {prescription && (
               <ActionButton

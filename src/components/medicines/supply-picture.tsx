@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import type { Story, Stretch } from '@/domain/medicines/story';
+import type { Chapter } from '@/domain/medicines/story';
+import type { Stretch } from '@/domain/medicines/supply';
 import {
   daysBetween,
   yearOf,
@@ -19,10 +20,10 @@ function placeIn(year: number, { from, to }: Stretch): ViewStyle | null {
 
 /** A track for each year, January to December. The list below it gives the same facts as text. */
 export function SupplyPicture({
-  story: { chapters },
+  chapters,
   today,
 }: {
-  story: Story;
+  chapters: readonly Chapter[];
   today: CalendarDate;
 }): ReactElement {
   const first = yearOf(chapters[0]?.fill.fillDate ?? today);

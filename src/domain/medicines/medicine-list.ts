@@ -7,7 +7,8 @@ import {
   shiftMonths,
   type CalendarDate,
 } from '../shared/calendar';
-import { describeChange, storyOf, type Story } from './story';
+import { describeChange, storyOf } from './story';
+import { supplyOf, type Supply } from './supply';
 
 /** What a fill and a prescription both say. */
 type Details = Pick<
@@ -27,7 +28,7 @@ export type FillablePrescription = Details & { id: string };
 export interface ListedMedicine extends Medicine, Details {
   /** With its strength. */
   label: string;
-  story: Story;
+  supply: Supply;
   /** A prescription for it that can still be filled. */
   prescriptionId: string | null;
   /** Null while it is current. */
@@ -49,7 +50,10 @@ export const RECENT_MONTHS = 6;
 /** A fill of unknown length stays on the list for as long as a mail fill would last: leaving a medicine off is the greater harm. */
 const UNKNOWN_SUPPLY_DAYS = 90;
 
-function lastCoveredDay({ lastFill, supplyUntil }: Story): CalendarDate | null {
+function lastCoveredDay({
+  lastFill,
+  supplyUntil,
+}: Supply): CalendarDate | null {
   return (
     supplyUntil ??
     (lastFill && shiftDays(lastFill.fillDate, UNKNOWN_SUPPLY_DAYS - 1))
@@ -94,11 +98,11 @@ export function medicineListOf(
   const listed = [
     ...new Set([...fillsByMedicine.keys(), ...prescriptionsByMedicine.keys()]),
   ].flatMap((medicine): ListedMedicine[] => {
-    const story = storyOf(fillsByMedicine.get(medicine) ?? []);
+    const supply = supplyOf(fillsByMedicine.get(medicine) ?? []);
     const prescription = prescriptionsByMedicine.get(medicine)?.[0];
-    const details = detailsOf(story.lastFill, prescription);
+    const details = detailsOf(supply.lastFill, prescription);
     if (!details) return [];
-    const lastDay = lastCoveredDay(story);
+    const lastDay = lastCoveredDay(supply);
     const endedOn =
       !prescription && lastDay !== null && lastDay < today ? lastDay : null;
     const label = details.drugName
@@ -109,7 +113,7 @@ export function medicineListOf(
         ...details,
         ...medicine,
         label,
-        story,
+        supply,
         prescriptionId: prescription?.id ?? null,
         endedOn,
       },
@@ -148,8 +152,8 @@ export function changesSince(
   since: CalendarDate,
 ): ListChange[] {
   return [...current, ...ended]
-    .flatMap(({ name, story, endedOn }) => {
-      const filled = story.chapters.filter(
+    .flatMap(({ name, supply, endedOn }) => {
+      const filled = storyOf(supply).filter(
         ({ fill }) => fill.status === 'paid',
       );
       const events = filled.flatMap(({ fill, gap, changes }, index) => {
@@ -169,7 +173,7 @@ export function changesSince(
       if (endedOn)
         events.push({
           date: endedOn,
-          text: story.supplyUntil
+          text: supply.supplyUntil
             ? 'Estimated supply ended, with no later fill on record'
             : 'No later fill on record',
         });

@@ -1,19 +1,7 @@
 import type { Fill } from '../history/contracts';
 import { strengthOf } from '../history/medicine';
 import { formatKnownCents } from '../history/totals';
-import {
-  daysBetween,
-  formatDate,
-  shiftDays,
-  type CalendarDate,
-} from '../shared/calendar';
-import { countOf } from '../shared/wording';
-
-/** Both days are included. */
-export interface Stretch {
-  from: CalendarDate;
-  to: CalendarDate;
-}
+import type { SuppliedFill, Supply } from './supply';
 
 const TRACKED = {
   strength: strengthOf,
@@ -31,53 +19,19 @@ export interface Change {
   after: string;
 }
 
-export interface Chapter {
-  fill: Fill;
-  /** The days that this fill is estimated to cover. Null when it was reversed or its day supply is unknown. */
-  supply: Stretch | null;
-  /** The days before it with no fill on record. */
-  gap: Stretch | null;
+export interface Chapter extends SuppliedFill {
   /** From the last fill that said. */
   changes: Change[];
-}
-
-export interface Story {
-  /** Oldest first. */
-  chapters: Chapter[];
-  /** The latest fill that was not reversed. */
-  lastFill: Fill | null;
-  /** Null when the latest fill's day supply is unknown. */
-  supplyUntil: CalendarDate | null;
 }
 
 const comparable = (text: string): string =>
   text.toLowerCase().replace(/[\s,]|\.(?!\d)/g, '');
 
-/** One person's fills of one medicine, given newest first. An early refill starts when the supply before it ends. */
-export function storyOf(fills: readonly Fill[]): Story {
+/** A medicine's fills, oldest first, each with what it changed. */
+export function storyOf({ fills }: Supply): Chapter[] {
   const latest: Partial<Record<ChangeKind, string>> = {};
-  const story: Story = { chapters: [], lastFill: null, supplyUntil: null };
-  let firstUncovered: CalendarDate | null = null;
-
-  for (const fill of [...fills].reverse()) {
-    const chapter: Chapter = { fill, supply: null, gap: null, changes: [] };
-    story.chapters.push(chapter);
-    if (fill.status === 'reversed') continue;
-
-    // After a fill of unknown length, no one can say that there was a gap.
-    if (story.supplyUntil && firstUncovered && fill.fillDate > firstUncovered)
-      chapter.gap = { from: firstUncovered, to: shiftDays(fill.fillDate, -1) };
-    if (fill.daySupply) {
-      const from: CalendarDate =
-        firstUncovered && firstUncovered > fill.fillDate
-          ? firstUncovered
-          : fill.fillDate;
-      firstUncovered = shiftDays(from, fill.daySupply);
-      chapter.supply = { from, to: shiftDays(firstUncovered, -1) };
-    }
-    story.lastFill = fill;
-    story.supplyUntil = chapter.supply?.to ?? null;
-
+  function changesAt(fill: Fill): Change[] {
+    const changes: Change[] = [];
     for (const kind of Object.keys(TRACKED) as ChangeKind[]) {
       const before = latest[kind];
       const after = TRACKED[kind](fill);
@@ -87,30 +41,18 @@ export function storyOf(fills: readonly Fill[]): Story {
         before !== after &&
         comparable(before) !== comparable(after)
       )
-        chapter.changes.push({ kind, before, after });
+        changes.push({ kind, before, after });
       latest[kind] = after;
     }
+    return changes;
   }
-  return story;
+  return fills.map((one) => ({
+    ...one,
+    changes: one.fill.status === 'reversed' ? [] : changesAt(one.fill),
+  }));
 }
-
-export const daysIn = ({ from, to }: Stretch): number =>
-  daysBetween(from, to) + 1;
-
-export const describeGap = (gap: Stretch): string =>
-  `No fill on record for ${countOf(daysIn(gap), 'day')}`;
 
 export function describeChange({ kind, before, after }: Change): string {
   if (kind === 'directions') return `Directions changed to “${after}”`;
   return `${kind.charAt(0).toUpperCase()}${kind.slice(1)} changed from ${before} to ${after}`;
-}
-
-export function describeSupply({
-  lastFill,
-  supplyUntil,
-}: Pick<Story, 'lastFill' | 'supplyUntil'>): string {
-  if (!lastFill) return 'No fill on record';
-  return supplyUntil
-    ? `Estimated supply until ${formatDate(supplyUntil)}`
-    : 'Supply unknown';
 }

@@ -21,7 +21,7 @@ function medicineTable(medicines: readonly ListedMedicine[]): Html {
       directions,
       prescriberName,
       prescriberPhone,
-      story: { lastFill, supplyUntil },
+      supply: { lastFill, supplyUntil },
     }) =>
       html`<tr>
         <td><b>${label}</b><small>${genericName}</small></td>

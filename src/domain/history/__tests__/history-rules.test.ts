@@ -11,7 +11,7 @@ import {
 import { parse } from 'csv-parse/sync';
 
 import { changesSince, medicineListOf } from '../../medicines/medicine-list';
-import { daysIn, storyOf } from '../../medicines/story';
+import { daysIn, supplyOf } from '../../medicines/supply';
 import { shiftDays } from '../../shared/calendar';
 import { yearStatement } from '../../statements/statement';
 import { statementCsv } from '../../statements/statement-csv';
@@ -60,7 +60,7 @@ const fills = array(
 ).map((list) => fillsOf(...list));
 
 test('the supply example: a 12-day gap, then an early refill that carries forward', () => {
-  const { chapters } = storyOf(
+  const { fills: supplied } = supplyOf(
     fillsOf(
       ...['2018-03-25', '2018-07-05', '2018-09-25'].map((fillDate) => ({
         fillDate,
@@ -68,9 +68,9 @@ test('the supply example: a 12-day gap, then an early refill that carries forwar
       })),
     ),
   );
-  expect(chapters[0].supply.to).toBe('2018-06-22');
-  expect(daysIn(chapters[1].gap)).toBe(12);
-  expect(chapters[2]).toMatchObject({
+  expect(supplied[0].supply.to).toBe('2018-06-22');
+  expect(daysIn(supplied[1].gap)).toBe(12);
+  expect(supplied[2]).toMatchObject({
     gap: null,
     supply: { from: '2018-10-03' },
   });
