@@ -7,6 +7,7 @@ import type { Db } from '../database/engine';
 
 const HIGHEST_ZIP = '99950';
 
+/** Node would keep the module anyway, but under Jest each `import()` copies all 33,000 entries. */
 let census: Promise<{ default: typeof ZipList }> | undefined;
 
 /** The list is 2 MB of script, so it is loaded when first needed and not by every command. */
