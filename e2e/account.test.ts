@@ -63,7 +63,7 @@ test('Account, addresses and cards', async () => {
   await app.type('Street address', '1 Elm St');
   await app.press('Save address');
   await app.see('Enter the city.');
-  await app.checkScreen('address-sheet');
+  await app.checkDialog('address-sheet', 'Add an address');
   await app.type('City', 'Akron');
   await app.type('State', 'OH');
   await app.type('ZIP code', '44301');
@@ -80,11 +80,11 @@ test('Account, addresses and cards', async () => {
 
   await app.press(/Payment cards/);
   await app.press('Add a card');
-  await app.checkScreen('card-sheet');
+  await app.checkDialog('card-sheet', 'Add a card');
   await app.press('Close');
   await app.checkScreen('cards');
   await app.press('Remove Visa ending in 4242');
-  await app.checkScreen('remove-card');
+  await app.checkDialog('remove-card', 'Remove this card?');
   await app.press('Remove card');
   await app.see('No card yet');
   await app.checkScreen('cards-empty');
@@ -96,7 +96,7 @@ test('family access, email and password', async () => {
   await app.press('Share my records');
   await app.type('Their member ID', 'DEMO2001');
   await app.type('Their date of birth', '11/2/1988');
-  await app.checkScreen('invite-sheet');
+  await app.checkDialog('invite-sheet', 'Share my records');
   await app.press('Send invitation');
   await app.press('Dismiss');
   await app.checkScreen('family');

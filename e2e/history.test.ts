@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import { untilAtRest } from '@test/browser/at-rest';
 import { website } from '@test/browser/drive-browser';
 
 const { backend, open } = website();
@@ -22,7 +23,7 @@ test('field case 7: every history screen is accessible and holds at 200% text', 
   await app.see(/fills · .* paid/);
   await app.checkScreen('history');
   await app.press('Filters');
-  await app.checkScreen('history-filters');
+  await app.checkDialog('history-filters', 'Filters');
   await app.press('Close');
   await app.press('Spending');
   await app.checkScreen('spending');
@@ -43,10 +44,11 @@ test('field case 7: every history screen is accessible and holds at 200% text', 
 test('field case 4: filters and scroll position hold across a fill, and all of it reloads offline', async () => {
   const app = await openHistory('dana');
   await filterBy(app, 'Ruth', 'All time');
+  await untilAtRest(app.page);
   const summary = await app.page.getByText(/fills · .* paid/).textContent();
   await app.page.mouse.move(200, 600);
   await app.page.mouse.wheel(0, 1500);
-  await app.page.waitForTimeout(800);
+  await untilAtRest(app.page);
   const rowAtMiddle = () =>
     app.page.evaluate(() =>
       [400, 425, 450]
@@ -65,6 +67,7 @@ test('field case 4: filters and scroll position hold across a fill, and all of i
   await app.see('Who paid');
   await app.press('Back');
   await app.notSee('Who paid');
+  await untilAtRest(app.page);
   expect(await rowAtMiddle()).toBe(before);
   await app.see(summary);
 
@@ -79,10 +82,12 @@ test('field case 4: filters and scroll position hold across a fill, and all of i
 test('the keyboard goes through a long history in order, and comes back to the row that it opened', async () => {
   const app = await openHistory('dana');
   await filterBy(app, 'Everyone', 'All time');
+  await untilAtRest(app.page);
   const { keyboard } = app.page;
   const focusedRow = () =>
     app.page.evaluate(async () => {
-      await new Promise((resolve) => setTimeout(resolve, 30));
+      await new Promise((resolve) => requestAnimationFrame(resolve));
+      await scheduler.postTask(() => undefined, { priority: 'background' });
       return document.activeElement.textContent;
     });
   async function walk(key, rows) {
@@ -101,6 +106,7 @@ test('the keyboard goes through a long history in order, and comes back to the r
 
   await keyboard.press('Enter');
   await app.see('Who paid');
+  await untilAtRest(app.page);
   await keyboard.press('Tab');
   await keyboard.press('Enter');
   await app.notSee('Who paid');
@@ -134,6 +140,7 @@ test('a sheet whose code cannot be fetched says so, and opens once it can', asyn
   await app.page.unrouteAll();
   await app.press('Filters');
   await app.see('Date range');
+  await untilAtRest(app.page);
   expect(await app.page.getByRole('dialog').count()).toBe(1);
 });
 

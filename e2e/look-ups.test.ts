@@ -41,7 +41,7 @@ test('Identify a pill', async () => {
   await app.see('Omeprazole');
   await app.checkScreen('pill-identifier');
   await app.press('Shape: any');
-  await app.checkScreen('pill-shapes');
+  await app.checkDialog('pill-shapes', 'Shape');
   await app.press('Capsule', 'radio');
   await app.see('1 possible match');
 });

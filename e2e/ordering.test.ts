@@ -67,7 +67,7 @@ test('a member orders, hears that it shipped, and reads Orders offline', async (
   await app.see('We have your order');
   await app.checkScreen('order');
   await app.press('Cancel order');
-  await app.checkScreen('order-cancel');
+  await app.checkDialog('order-cancel', 'Cancel this order?');
   await app.press('Keep the order');
 
   await backOffice(backend).ship(
@@ -111,7 +111,7 @@ test('a payment hold, a renewal, and another person', async () => {
   await app.press('Back');
 
   await openCard(app, 'Switch person');
-  await app.checkScreen('profile-switcher');
+  await app.checkDialog('profile-switcher', 'Whose records?');
   await app.press('Sam Sample, You can view only', 'radio');
   await openCard(app, 'Rx 4567890');
   await app.checkScreen('prescription-view-only');

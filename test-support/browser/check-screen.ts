@@ -1,5 +1,7 @@
 import { readFileSync } from 'node:fs';
 
+import { untilAtRest } from './at-rest';
+
 const AXE = readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8');
 
 export async function seriousAxeFindings(page) {
@@ -54,12 +56,12 @@ export async function clippedAtLargeText(page, meanwhile) {
     );
   await page.setViewportSize({ width: 320, height: 640 });
   await scaleText('200%');
-  await page.waitForTimeout(400);
+  await untilAtRest(page);
   await meanwhile();
   const clipped = await page.evaluate(findClippedText);
   await scaleText('');
   await page.setViewportSize(size);
-  await page.waitForTimeout(200);
+  await untilAtRest(page);
   return clipped;
 }
 

@@ -6,6 +6,7 @@ import { chromium } from 'playwright-core';
 import { chromiumPath } from '../../scripts/programs';
 import { afterThisTest } from '../clean-up';
 import { remoteBackend } from '../remote-backend';
+import { untilAtRest } from './at-rest';
 import {
   clippedAtLargeText,
   keyboardFaults,
@@ -54,12 +55,13 @@ function member(page, context) {
     async snap(name) {
       if (!process.env.SCREENSHOTS) return;
       mkdirSync('screenshots', { recursive: true });
-      await page.waitForTimeout(500);
+      await untilAtRest(page);
       await page.screenshot({ path: `screenshots/${name}.png` });
     },
 
     /** The screen has no serious or critical axe finding, holds at 200% text on a 320 px screen, and works by keyboard. */
     async checkScreen(name) {
+      await untilAtRest(page);
       await app.snap(name);
       expect({
         name,
@@ -70,8 +72,22 @@ function member(page, context) {
         keyboard: await keyboardFaults(page),
       }).toEqual({ name, axe: [], clipped: [], keyboard: [] });
     },
+
+    /** Checks a sheet or a question. A sheet's code may still be on its way when the press that opens it returns. */
+    async checkDialog(name, title) {
+      await page.getByRole('dialog', { name: title }).waitFor();
+      await app.checkScreen(name);
+    },
   };
   return app;
+}
+
+/** CPU_SLOWDOWN=4 runs the page four times slower, which brings out tests that race it. */
+async function slowDown(page) {
+  const rate = Number(process.env.CPU_SLOWDOWN);
+  if (!rate) return;
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Emulation.setCPUThrottlingRate', { rate });
 }
 
 /** The real server with the web build, and `open(path, contextOptions)` for a member's own phone-sized browser. */
@@ -94,6 +110,7 @@ export function website(options = {}) {
     });
     context.setDefaultTimeout(30_000);
     const page = await context.newPage();
+    await slowDown(page);
     const crashes = [];
     page.on('pageerror', (error) => crashes.push(error.stack));
     afterThisTest(async () => {
