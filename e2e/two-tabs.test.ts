@@ -1,4 +1,4 @@
-import { website } from '@test/browser/drive-browser';
+import { untilSaved, website } from '@test/browser/drive-browser';
 import { backOffice, recordsOf } from '@test/ordering';
 
 const { backend, open } = website();
@@ -12,11 +12,6 @@ const savedKeys = (page) =>
     Object.keys({ ...localStorage, ...sessionStorage }).filter((key) =>
       key.startsWith('mailrx.cache/'),
     ),
-  );
-const untilSaved = (page, name) =>
-  page.waitForFunction(
-    (ending) => Object.keys(sessionStorage).some((key) => key.endsWith(ending)),
-    `/${name}/`,
   );
 
 async function openDanasCart() {
@@ -65,7 +60,7 @@ test("two members' tabs keep their own records, through the other's sign-in and 
   await dana.see('In this order');
 });
 
-test("both of a member's tabs hear of an order update, and signing out of one leaves the other listening", async () => {
+test("both of a member's tabs hear of an order update, and signing out of one signs out both", async () => {
   const first = await open();
   await first.signIn('dana');
   const second = await signInAnotherTab(first, 'dana');
@@ -76,8 +71,13 @@ test("both of a member's tabs hear of an order update, and signing out of one le
   for (const page of [first.page, second])
     await see(page, 'No orders in progress');
 
-  await Promise.all([second.waitForResponse(/logout/), signOut(second)]);
-  expect(await backend.sql('select 1 from "pushTokens"')).toHaveLength(1);
+  await Promise.all([
+    first.page.waitForResponse(/logout/),
+    second.waitForResponse(/logout/),
+    signOut(second),
+  ]);
+  await expectSignedOut(first.page);
+  expect(await backend.sql('select 1 from "pushTokens"')).toEqual([]);
 });
 
 test('a duplicated tab asks for a sign-in, and leaves the original its own', async () => {

@@ -1,8 +1,9 @@
 // Every file under src/app, with what it asks of the server, for the tests in src/components/__tests__.
 import { Platform } from 'react-native';
 
+import { invite, shareWith } from '../family';
 import { recordsOf, refillElsewhere } from '../ordering';
-import { device, fill, press, screen, see, type } from './drive-app';
+import { device, fill, notSee, press, screen, see, type } from './drive-app';
 import { phoneLocation } from './look-up-modules';
 import { pressPlaceOrder } from './ordering-steps';
 
@@ -26,6 +27,10 @@ const pressEach =
   async () => {
     for (const name of names) await press(name);
   };
+
+const danaAdds = (path, body) => async (backend) =>
+  (await danas(backend)).post(path, body);
+const offers = (name) => () => screen.findByRole('button', { name });
 
 const history = (shows) => [{ request: 'GET /fills', shows }];
 const addToCart = pressEach(/^Add to cart, Lisinopril/);
@@ -52,7 +57,8 @@ const REGISTRATION = {
 /**
  * `url` is the address, where the file's name does not give it. A route that loads nothing says what it `shows`.
  *
- * A load or a submission has its `request`, any steps that `reach` it, and what the screen `shows` on success.
+ * A load or a submission has its `request`, any steps that `reach` it, and what the screen `shows` on success: a
+ * text, or for a submission a step that waits.
  * A load's `failed` and `waiting` replace the usual panel and spinner. A submission types its `fields`, presses the
  * buttons in `send`, and `adds` one row to a table.
  */
@@ -385,6 +391,24 @@ export const ROUTES = {
         adds: 'addresses',
       },
       {
+        request: 'PUT /addresses/.+',
+        reach: pressEach('Edit 12 Sample Street'),
+        fields: ADDRESS,
+        send: ['Save address'],
+        shows: 'Akron, OH 44301',
+      },
+      {
+        before: danaAdds('/addresses', {
+          line1: '1 Elm St',
+          city: 'Akron',
+          state: 'OH',
+          zip: '44301',
+        }),
+        request: 'PUT /addresses/.+/default',
+        send: ['Make default, 1 Elm St'],
+        shows: offers('Make default, 12 Sample Street'),
+      },
+      {
         request: 'DELETE /addresses/.+',
         send: ['Delete 12 Sample Street', 'Delete address'],
         shows: 'No address yet',
@@ -405,6 +429,20 @@ export const ROUTES = {
         shows: 'Mastercard ending in 4444',
         adds: 'paymentMethods',
       },
+      {
+        before: danaAdds('/cards', {
+          number: '5555 5555 5555 4444',
+          expiry: '12/45',
+        }),
+        request: 'PUT /cards/.+/default',
+        send: ['Make default, Mastercard ending in 4444'],
+        shows: offers('Make default, Visa ending in 4242'),
+      },
+      {
+        request: 'DELETE /cards/.+',
+        send: ['Remove Visa ending in 4242', 'Remove card'],
+        shows: 'No card yet',
+      },
     ],
   },
   '(member)/account/family.tsx': {
@@ -420,6 +458,30 @@ export const ROUTES = {
         send: ['Send invitation'],
         shows: 'Member ID DEMO2001',
         adds: 'familyInvitations',
+      },
+      {
+        before: (backend) => invite(backend, 'dana', 'noel'),
+        request: 'DELETE /family/invitations/.+',
+        send: ['Withdraw, DEMO2001'],
+        shows: () => notSee('Invitations I sent'),
+      },
+      {
+        before: (backend) => invite(backend, 'noel', 'dana'),
+        request: 'POST /family/invitations/.+/answer',
+        send: ['Accept, Noel Newcomer'],
+        shows: offers('Leave, Noel Newcomer'),
+      },
+      {
+        before: (backend) => shareWith(backend, 'dana', 'noel'),
+        request: 'PUT /family/grants/.+',
+        send: ['Limit to viewing, Noel Newcomer'],
+        shows: offers('Allow ordering, Noel Newcomer'),
+      },
+      {
+        before: (backend) => shareWith(backend, 'dana', 'noel'),
+        request: 'DELETE /family/grants/.+',
+        send: ['Revoke, Noel Newcomer', 'Revoke access'],
+        shows: 'Only you.',
       },
     ],
   },

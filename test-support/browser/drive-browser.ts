@@ -13,6 +13,13 @@ import {
   seriousAxeFindings,
 } from './check-screen';
 
+/** Waits until the tab's cache holds a document of this name. */
+export const untilSaved = (page, name) =>
+  page.waitForFunction(
+    (ending) => Object.keys(sessionStorage).some((key) => key.endsWith(ending)),
+    `/${name}/`,
+  );
+
 function member(page, context) {
   const app = {
     page,

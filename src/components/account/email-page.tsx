@@ -9,6 +9,7 @@ import { FormField } from '../shared/form-field';
 import { SubmitButton } from '../shared/submit-button';
 import { useApiForm } from '../shared/use-api-form';
 import { useConnected } from '../shared/use-connected';
+import { useFormMemory } from '../shared/use-form-memory';
 import { useRetryToast } from '../shared/use-retry-toast';
 import { useAccount } from './use-account';
 
@@ -24,6 +25,7 @@ export function EmailPage(): ReactElement {
       showSnack('Your email address is changed.');
       goBack();
     },
+    useFormMemory('email', ['email']),
   );
   return (
     <Page title="Change email">

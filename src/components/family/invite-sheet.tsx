@@ -9,6 +9,7 @@ import {
 import { call } from '@/infrastructure/api/call';
 import { Column, OptionRow, Sheet, showSnack, Txt } from '@/ui';
 
+import { useFormMemory } from '../shared/use-form-memory';
 import { useSheetForm } from '../shared/use-sheet-form';
 import { FormField } from '../shared/form-field';
 import { SubmitButton } from '../shared/submit-button';
@@ -34,6 +35,7 @@ export function InviteSheet({
         'If those details match a member, they can now accept under Family access.',
       );
     },
+    useFormMemory('invitation', ['memberId', 'dob', 'scope']),
   );
   const { field } = useController({ control: form.control, name: 'scope' });
   return (

@@ -14,6 +14,7 @@ import { documents } from '@/infrastructure/documents/documents';
 import { keepAppShell } from '@/infrastructure/offline/app-shell';
 import {
   closeIfIdle,
+  followOtherTabs,
   noteActivity,
   restoreSession,
 } from '@/infrastructure/session/lifecycle';
@@ -25,7 +26,12 @@ const IDLE_CHECK_EVERY_MS = 5000;
 
 function useStartUp(): void {
   useEffect(() => {
-    const stops = [watchNetwork(), refreshOnReturn(), watchInput(noteActivity)];
+    const stops = [
+      watchNetwork(),
+      refreshOnReturn(),
+      watchInput(noteActivity),
+      followOtherTabs(),
+    ];
     const foreground = AppState.addEventListener('change', closeIfIdle);
     const idleCheck = setInterval(closeIfIdle, IDLE_CHECK_EVERY_MS);
     void Promise.allSettled([

@@ -26,7 +26,7 @@ import {
 
 /** Deletes the records of anyone who is no longer on the list, from memory and from storage. */
 function useForgetOthers(profileIds: string | undefined): void {
-  const { vault } = useOpenSession();
+  const { vault, unsent } = useOpenSession();
   const queries = useQueryClient();
   useEffect(() => {
     if (!profileIds) return;
@@ -35,8 +35,9 @@ function useForgetOthers(profileIds: string | undefined): void {
       queryKey: ['saved'],
       predicate: ({ queryKey }) => !kept.includes(String(queryKey[2])),
     });
+    unsent.keepOnly(kept);
     vault.keepOnly(kept).catch(() => undefined);
-  }, [profileIds, queries, vault]);
+  }, [profileIds, queries, vault, unsent]);
 }
 
 /** Loads who the member may see. Signed-in screens appear once that is known, from the server or the device. */

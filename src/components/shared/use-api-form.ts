@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -12,6 +12,7 @@ import type { z } from 'zod';
 import type { ApiError } from '@/infrastructure/api/api-error';
 
 import { useAction } from './use-action';
+import type { FormMemory } from './use-form-memory';
 
 export interface ApiForm<
   Input extends FieldValues,
@@ -19,6 +20,7 @@ export interface ApiForm<
 > extends UseFormReturn<Input, unknown, Output> {
   submit(): void;
   busy: boolean;
+  withdrawRetry(): void;
   /** A refusal that belongs to no field of this form. Show it above the button. */
   refusal: ApiError | null;
 }
@@ -31,9 +33,10 @@ export function useApiForm<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
   defaultValues: NoInfer<DefaultValues<Input>>,
   send: (typed: Input, read: Output) => Promise<unknown>,
+  memory?: FormMemory<Input>,
 ): ApiForm<Input, Output> {
   const form = useForm<Input, unknown, Output>({
-    defaultValues,
+    defaultValues: { ...defaultValues, ...memory?.recall() },
     resolver: zodResolver(schema),
   });
   const ownFields = (refusal: ApiError): [string, string][] =>
@@ -41,22 +44,34 @@ export function useApiForm<Input extends FieldValues, Output>(
       ([field]) => field in defaultValues,
     );
   const { run, busy, refusal, withdrawRetry } = useAction(
-    ([typed, read]: [Input, Output]) => send(typed, read),
+    async ([typed, read]: [Input, Output]) => {
+      await send(typed, read);
+      memory?.keep(null);
+    },
     (refused) => {
       for (const [field, message] of ownFields(refused))
         form.setError(field as Path<Input>, { message }, { shouldFocus: true });
     },
   );
+  const onEdit = useEffectEvent((values: Input) => {
+    withdrawRetry();
+    memory?.keep(values);
+  });
   const { subscribe } = form;
   useEffect(
-    () => subscribe({ formState: { values: true }, callback: withdrawRetry }),
-    [subscribe, withdrawRetry],
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => onEdit(values),
+      }),
+    [subscribe],
   );
   return {
     ...form,
     submit: () =>
       void form.handleSubmit((read) => run([form.getValues(), read]))(),
     busy,
+    withdrawRetry,
     refusal: refusal && ownFields(refusal).length === 0 ? refusal : null,
   };
 }

@@ -11,10 +11,10 @@ export function useDraft<Value>(
   profileId: string,
 ): [Value | null | undefined, Draft<Value>] {
   const client = useQueryClient();
-  const { vault } = useOpenSession();
+  const session = useOpenSession();
   const draft = useMemo(
-    () => new Draft(client, vault, kind, profileId),
-    [client, vault, kind, profileId],
+    () => new Draft(client, session, kind, profileId),
+    [client, session, kind, profileId],
   );
   return [useQuery(draft.query).data, draft];
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { formatAddress } from '@/domain/wallet/addresses';
 import {
   addAddress,
   addressFormSchema,
@@ -9,6 +10,7 @@ import {
 import { call } from '@/infrastructure/api/call';
 import { Sheet } from '@/ui';
 
+import { useFormMemory } from '../shared/use-form-memory';
 import { useSheetForm } from '../shared/use-sheet-form';
 import { FormField } from '../shared/form-field';
 import { SubmitButton } from '../shared/submit-button';
@@ -45,6 +47,10 @@ export function AddressSheet({
       onSaved?.(saved);
       onClose();
     },
+    useFormMemory(
+      editing ? `address ${formatAddress(editing)}` : 'new address',
+      ['line1', 'line2', 'city', 'state', 'zip'],
+    ),
   );
   return (
     <Sheet

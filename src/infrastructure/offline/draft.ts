@@ -2,6 +2,7 @@ import type { QueryClient, UseQueryOptions } from '@tanstack/react-query';
 import type { z } from 'zod';
 
 import { savedKey } from './saved-resource';
+import type { UnsentWork } from './unsent-work';
 import type { Vault } from './vault';
 
 /** Something that only this device holds for a member, encrypted, so that it outlasts a restart. */
@@ -10,21 +11,19 @@ export interface DraftKind<Value> {
   schema: z.ZodType<Value>;
 }
 
-/** One member's draft. When the device cannot store it, it lasts for this sign-in. */
+/** One member's draft. Where the vault cannot store it or is wiped, as a browser's is when idle, memory holds it. */
 export class Draft<Value> {
   readonly query: UseQueryOptions<Value | null>;
 
   constructor(
     private readonly client: QueryClient,
-    private readonly vault: Vault,
+    private readonly stores: { vault: Vault; unsent: UnsentWork },
     private readonly kind: DraftKind<Value>,
     private readonly profileId: string,
   ) {
     this.query = {
       queryKey: savedKey(kind, profileId),
-      queryFn: async () =>
-        kind.schema.safeParse((await vault.read(profileId, kind.name))?.json)
-          .data ?? null,
+      queryFn: () => this.load(),
       staleTime: Infinity,
       gcTime: Infinity,
       refetchOnReconnect: false,
@@ -37,7 +36,9 @@ export class Draft<Value> {
 
   /** Stores a value without showing it to the screens. */
   store(value: Value | null): Promise<void> {
-    const { vault, profileId, kind } = this;
+    const { profileId, kind } = this;
+    const { vault, unsent } = this.stores;
+    unsent.write(profileId, kind.name, value);
     return (
       value === null
         ? vault.remove(profileId, kind.name)
@@ -55,5 +56,17 @@ export class Draft<Value> {
     );
     this.client.setQueryData(this.query.queryKey, value);
     void this.store(value);
+  }
+
+  private async load(): Promise<Value | null> {
+    const { profileId, kind } = this;
+    const { vault, unsent } = this.stores;
+    const stored = await vault.read(profileId, kind.name);
+    const value =
+      kind.schema.safeParse(unsent.read(profileId, kind.name) ?? stored?.json)
+        .data ?? null;
+    unsent.write(profileId, kind.name, value);
+    if (value !== null && !stored) void this.store(value);
+    return value;
   }
 }

@@ -2,7 +2,9 @@ import { logOut, type Tokens } from '@/domain/accounts/contracts';
 
 import { send } from '../api/send';
 import { deviceLock } from '../device/device-lock';
+import { announceSignOut, watchSignOuts } from '../device/other-tabs';
 import { secretStore } from '../device/secret-store';
+import { UnsentWork } from '../offline/unsent-work';
 import { Vault } from '../offline/vault';
 import { hasGoneIdle, markActive, restoreActivity } from './activity';
 import { Credentials, type Proof } from './credentials';
@@ -61,21 +63,27 @@ export async function openAccount(
 ): Promise<void> {
   const vault = await Vault.open();
   markActive();
+  const { accountId } = account;
+  const { unsent: waiting } = useSessionState.getState();
+  const unsent =
+    waiting?.accountId === accountId ? waiting : new UnsentWork(accountId);
   const session = {
     phase: 'open',
     id: ++openings,
-    accountId: account.accountId,
+    accountId,
     vault,
+    unsent,
     credentials: proof && credentialsFor(proof),
   } as const;
-  useSessionState.setState({ session, account });
+  useSessionState.setState({ session, account, unsent });
   await updateAccount();
 }
 
-/** Hides the account's screens. A phone keeps saved records for the next unlock; a browser keeps nothing. */
+/** Hides the account's screens. A phone keeps saved records for the next unlock; a browser stores nothing. */
 export async function closeSession(because: ClosedBecause): Promise<void> {
   openSession()?.vault.close();
   useSessionState.setState({ session: { phase: 'closed', because } });
+  if (because === 'signed-out') useSessionState.setState({ unsent: null });
   if (!secretStore.durable || because === 'signed-out') return forgetDevice();
   // The server ends a sign-in when the password changes elsewhere, which must also close this phone's saved records.
   const locked =
@@ -123,12 +131,26 @@ export async function acceptTokens(
 }
 
 /** Wipes the device at once. The server is told if it can be reached, and otherwise ends the sign-in when idle. */
-export async function signOut(): Promise<void> {
+async function signOutHere(): Promise<void> {
   const told = openSession()?.credentials?.withAccessToken((accessToken) =>
     send(logOut, {}, accessToken),
   );
   await Promise.allSettled([told, closeSession('signed-out')]);
 }
+
+/** Signs out, in a browser in all of this member's tabs: on a shared computer, a forgotten one would stay open. */
+export function signOut(): Promise<void> {
+  const session = openSession();
+  if (session) announceSignOut(session.accountId);
+  return signOutHere();
+}
+
+/** Signs out when this tab's member does so in another. Returns a function that stops. */
+export const followOtherTabs = (): (() => void) =>
+  watchSignOuts((accountId) => {
+    if (accountId === useSessionState.getState().unsent?.accountId)
+      void signOutHere();
+  });
 
 /** Closes the session after 15 minutes without activity. */
 export function closeIfIdle(): void {

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 
+import type { UnsentWork } from '../offline/unsent-work';
 import type { Vault } from '../offline/vault';
 import type { Credentials } from './credentials';
 import type { RememberedAccount } from './remembered-account';
@@ -14,6 +15,7 @@ export interface OpenSession {
   id: number;
   accountId: string;
   vault: Vault;
+  unsent: UnsentWork;
   /** Null when the passcode opened saved records, which are then read-only. */
   credentials: Credentials | null;
 }
@@ -24,11 +26,14 @@ interface SessionState {
     | { phase: 'closed'; because: ClosedBecause }
     | OpenSession;
   account: RememberedAccount | null;
+  /** Waits here for its account to sign in again. */
+  unsent: UnsentWork | null;
 }
 
 export const useSessionState = create<SessionState>(() => ({
   session: { phase: 'starting' },
   account: null,
+  unsent: null,
 }));
 
 export function openSession(): OpenSession | null {

@@ -55,7 +55,7 @@ async function readDocument(profileId, name) {
   const client = createQueryClient();
   const { vault } = openSession();
   const draft = DRAFTS.find((kind) => kind.name === name);
-  if (draft) return new Draft(client, vault, draft, profileId).read();
+  if (draft) return new Draft(client, openSession(), draft, profileId).read();
   const resource = RESOURCES.find((each) => each.name === name);
   const query = savedQuery(vault, resource, profileId);
   await client.prefetchQuery(query);
