@@ -21,6 +21,7 @@ import { useMayAct, WhyNotNotice } from '../orders/record-notices';
 import { useDraft } from '../shared/use-draft';
 import { FormField } from '../shared/form-field';
 import { SubmitButton } from '../shared/submit-button';
+import { useRetryOnlyFor } from '../shared/use-action';
 import { useApiForm } from '../shared/use-api-form';
 import { useSavedActions } from '../shared/use-saved';
 import { MailingInstructionsButton } from './request-list';
@@ -80,6 +81,7 @@ export function RequestForm({
       onSent(request);
     },
   );
+  useRetryOnlyFor(form, profileId);
   const { field: method } = useController({
     control: form.control,
     name: 'method',

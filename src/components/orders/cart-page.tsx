@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import type { Profile } from '@/domain/accounts/contracts';
 import { mayManage } from '@/domain/accounts/scope';
@@ -13,6 +13,7 @@ import { ActionButton, Fact, Page, Placeholder, Txt } from '@/ui';
 import { useHousehold } from '../session/session-context';
 import { NotLoaded } from '../shared/not-loaded';
 import { RefusalNotice } from '../shared/refusal-notice';
+import { useRetryOnlyFor } from '../shared/use-action';
 import { useSaved } from '../shared/use-saved';
 import { CartItems, ReadyToAdd } from './cart-items';
 import { CheckoutChoices } from './checkout-choices';
@@ -54,9 +55,7 @@ function FilledCart({
     'replace',
     () => void checkout.refresh(),
   );
-  const { withdrawRetry } = place;
-  const shown = JSON.stringify(ready);
-  useEffect(withdrawRetry, [withdrawRetry, shown]);
+  useRetryOnlyFor(place, JSON.stringify(ready));
   const refusal =
     place.refusal && stillApplies(place.refusal, cart) ? place.refusal : null;
   return (

@@ -9,7 +9,7 @@ import { ActionButton, Panel, showSnack } from '@/ui';
 
 import { Loaded } from '../shared/loaded';
 import { RefusalNotice } from '../shared/refusal-notice';
-import { useAction } from '../shared/use-action';
+import { useAction, useRetryOnlyFor } from '../shared/use-action';
 import { useSavedActions } from '../shared/use-saved';
 import { useWallet } from '../wallet/use-wallet';
 import { useAcceptOrder } from './order-news';
@@ -43,6 +43,7 @@ export function PaymentHold({
     () => void Promise.all([reload(savedOrders), wallet.refetch()]),
   );
   const { chosen } = card;
+  useRetryOnlyFor(pay, chosen?.id);
   return (
     <Panel title={`Choose a card for ${formatCents(order.totalCents)}`}>
       <Loaded what="cards" query={wallet}>

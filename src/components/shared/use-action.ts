@@ -14,9 +14,12 @@ export interface Action<Input> {
   busy: boolean;
   /** The server's reason for saying no to the last run. Show it on the screen. */
   refusal: ApiError | null;
-  /** Takes back the retry toast. Call it when the screen no longer shows what Retry would send. */
+  /** Takes back Retry, also from a run under way. Call it when the screen no longer shows what Retry would send. */
   withdrawRetry(): void;
 }
+
+/** What the member asked for, as the screen then stood. Retry repeats it even if a refresh has changed the button. */
+type Attempt = () => Promise<unknown>;
 
 /** Something the member asks the server to do. A failure that is not a refusal shows the retry toast. */
 export function useAction<Input = void>(
@@ -25,31 +28,46 @@ export function useAction<Input = void>(
 ): Action<Input> {
   const running = useRef(false);
   const hideToast = useRef<() => void>(undefined);
-  const withdrawRetry = useCallback(() => hideToast.current?.(), []);
+  const withdrawn = useRef(false);
+  const withdrawRetry = useCallback(() => {
+    withdrawn.current = true;
+    hideToast.current?.();
+  }, []);
   useEffect(() => withdrawRetry, [withdrawRetry]);
   const mutation = useMutation({
-    mutationFn: perform,
+    mutationFn: (attempt: Attempt) => attempt(),
     onSettled: () => (running.current = false),
-    onError(error, input) {
+    onError(error, attempt) {
       if (isFailure(error, 'refused')) onRefusal?.(error);
-      else if (!isFailure(error, 'signed-out'))
+      else if (isFailure(error, 'signed-out')) return;
+      else if (withdrawn.current) showSnack(messageOf(error));
+      else
         hideToast.current = showSnack(messageOf(error), {
           label: 'Retry',
-          run: () => run(input),
+          run: () => start(attempt),
         });
     },
   });
-  function run(input: Input): void {
+  function start(attempt: Attempt): void {
     if (running.current) return;
     running.current = true;
+    withdrawn.current = false;
     dismissSnack();
-    mutation.mutate(input);
+    mutation.mutate(attempt);
   }
   const { error } = mutation;
   return {
-    run,
+    run: (input) => start(() => perform(input)),
     withdrawRetry,
     busy: mutation.isPending,
     refusal: isFailure(error, 'refused') ? error : null,
   };
+}
+
+/** Takes back an action's retry toast when `choice` changes, since Retry would send the earlier one. */
+export function useRetryOnlyFor(
+  { withdrawRetry }: Pick<Action<never>, 'withdrawRetry'>,
+  choice: string | undefined,
+): void {
+  useEffect(withdrawRetry, [withdrawRetry, choice]);
 }
