@@ -18,13 +18,6 @@ function skipSixteenMinutes() {
   Date.now = () => now() + 16 * 60_000;
 }
 
-async function signInAgain(app) {
-  await app.type('Username', 'dana');
-  await app.type('Password', 'demo1234');
-  await app.press('Sign in');
-  await app.see('Hello, Dana');
-}
-
 test('a cart outlasts an idle sign-out and a reload after it, with nothing stored in between', async () => {
   const app = await open();
   await app.signIn('dana');
@@ -43,7 +36,8 @@ test('a cart outlasts an idle sign-out and a reload after it, with nothing store
         key.startsWith('mailrx.cache'),
       ),
   );
-  await signInAgain(app);
+  await app.submitSignIn('dana');
+  await app.see('Hello, Dana');
   await untilSaved(app.page, 'cart');
   await app.page.goto('/cart');
   await app.see('In this order');
@@ -66,7 +60,8 @@ test('a request whose reply was lost is still typed after the sign-in ends, and 
   await app.see('Your sign-in has ended');
   await backend.heal();
 
-  await signInAgain(app);
+  await app.submitSignIn('dana');
+  await app.see('Hello, Dana');
   await app.press('New prescription');
   await app.snap('new-prescription-after-sign-in');
   await app.press('Submit request');

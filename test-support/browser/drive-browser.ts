@@ -4,6 +4,7 @@ import { resolve } from 'node:path';
 import { chromium } from 'playwright-core';
 
 import { chromiumPath } from '../../scripts/programs';
+import { slowCpu } from '../../scripts/slow-cpu';
 import { afterThisTest } from '../clean-up';
 import { remoteBackend } from '../remote-backend';
 import { untilAtRest } from './at-rest';
@@ -12,6 +13,9 @@ import {
   keyboardFaults,
   seriousAxeFindings,
 } from './check-screen';
+
+/** A slower page brings out tests that race it. */
+const CPU_SLOWDOWN = Number(process.env.CPU_SLOWDOWN);
 
 /** Waits until the tab's cache holds a document of this name. */
 export const untilSaved = (page, name) =>
@@ -42,8 +46,14 @@ function member(page, context) {
         .waitFor({ state: 'detached' }),
     openTab: (name) => app.press(name, 'tab'),
 
-    async signIn(username, password = 'demo1234') {
+    /** Signs in from Welcome, and waits for Home. */
+    async signIn(username, password) {
       await app.press('Sign in');
+      await app.submitSignIn(username, password);
+    },
+
+    /** The same from Sign In. */
+    async submitSignIn(username, password = 'demo1234') {
       await app.type('Username', username);
       await app.type('Password', password);
       await app.press('Sign in');
@@ -89,14 +99,6 @@ function member(page, context) {
   return app;
 }
 
-/** CPU_SLOWDOWN=4 runs the page four times slower, which brings out tests that race it. */
-async function slowDown(page) {
-  const rate = Number(process.env.CPU_SLOWDOWN);
-  if (!rate) return;
-  const devtools = await page.context().newCDPSession(page);
-  await devtools.send('Emulation.setCPUThrottlingRate', { rate });
-}
-
 /** The real server with the web build, and `open(path, contextOptions)` for a member's own phone-sized browser. */
 export function website(options = {}) {
   const backend = remoteBackend({ webRoot: resolve('dist/web'), ...options });
@@ -117,7 +119,7 @@ export function website(options = {}) {
     });
     context.setDefaultTimeout(30_000);
     const page = await context.newPage();
-    await slowDown(page);
+    if (CPU_SLOWDOWN) await slowCpu(page, CPU_SLOWDOWN);
     const crashes = [];
     page.on('pageerror', (error) => crashes.push(error.stack));
     afterThisTest(async () => {

@@ -139,7 +139,7 @@ test('Retry is taken back once the form or the cart has changed', async () => {
 
 test('a form that changed while it was being sent gets the failure and no Retry', async () => {
   await launchSignedIn(backend, 'dana', '/account/password');
-  await spoil(backend, 'PUT /account/password', { status: 503, delayMs: 1500 });
+  await spoil(backend, 'PUT /account/password', { status: 503, delayMs: 5000 });
   await fill({ 'Current password': 'demo1234', 'New password': 'mistyped99' });
   await press('Save password');
   await busyButton();

@@ -22,10 +22,7 @@ export function useSheetForm<Input extends FieldValues, Output>(
     },
     memory,
   );
-  const clear = useEffectEvent(() => {
-    form.reset(defaultValues);
-    memory?.keep(null);
-  });
+  const clear = useEffectEvent(() => form.reset(defaultValues));
   useEffect(() => {
     if (saves > 0) clear();
   }, [saves]);
